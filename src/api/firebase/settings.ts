@@ -1,0 +1,20 @@
+export interface FirebaseSettings {
+  apiKey: string;
+  projectId: string;
+  /** The URL to which a Cloud Function's name is appended. */
+  functionsUrl: string;
+}
+
+/** The default region of Cloud Functions, which functions/ does not override. */
+export const FUNCTIONS_REGION = 'us-central1';
+
+/** Returns null unless the build has both settings. */
+export function readFirebaseSettings(): FirebaseSettings | null {
+  // Expo inlines a variable only when it is written as process.env.EXPO_PUBLIC_NAME.
+  const apiKey = process.env.EXPO_PUBLIC_FIREBASE_API_KEY?.trim();
+  const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID?.trim();
+  if (!apiKey || !projectId) return null;
+
+  const functionsUrl = `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
+  return { apiKey, projectId, functionsUrl };
+}
