@@ -1,0 +1,97 @@
+import { isEndMarker } from './endMarker';
+import { getCharacterWidth } from './geometry';
+import type { Row } from './rows';
+import {
+  countCharacterCells,
+  endsMidSentence,
+  endsSentence,
+  foldText,
+  isPageNumber,
+  isRunningText,
+  isTitleCase,
+  listWords,
+} from './textPatterns';
+
+const MAX_SECTION_BREAK_LINES = 6;
+const MAX_ORNAMENT_LETTER_COUNT = 3;
+const MAX_DATELINE_WORD_COUNT = 8;
+const SMALL_TYPE_RATIO = 0.86;
+/** The mean character width of a shorter row depends more on its letters than on its type size. */
+const MIN_TYPE_SAMPLE_CHARS = 30;
+
+const YEAR = /\b(1[4-9]|20)\d\d\b/;
+const EAST_ASIAN_DATE =
+  /^[(（]?[\d〇○零一二三四五六七八九]{4}\s?[年년][^。]{0,12}[月日월일)）]。?$/;
+const FOOTNOTE_MARKER = /^([*†‡§¹²³①]|[[(]\d{1,2}[\])]|\d{1,2}[.)]?\s?\p{Lu})/u;
+const IMPRINT =
+  /^(printed (in|by|and|at|for)|(first )?published (by|in)|typeset|copyright|©|isbn|acheve d|imprime|imprenta|impres+o|gedruckt|druck (von|und)|finito di stampare|stampato)/;
+
+/** True for a page number, a row of symbols, or a fleuron recognized as a few letters. */
+export function isOrnament({ text, isInset }: Row): boolean {
+  if (isPageNumber(text) || !/[\p{L}\d]/u.test(text)) return true;
+  if (!isInset || endsSentence(text) || isEndMarker(text) || YEAR.test(text)) return false;
+  const isShortTitle = /^\p{Lu}\p{L}+( \d+)?$/u.test(text);
+  return (
+    !isShortTitle && countCharacterCells(listWords(text).join('')) <= MAX_ORNAMENT_LETTER_COUNT
+  );
+}
+
+/** True for "Trieste, March 1914"; false for "He died in 1914." */
+function isDateline(text: string): boolean {
+  if (EAST_ASIAN_DATE.test(text)) return true;
+  const [firstClause = ''] = text.split(/[,.\d]/);
+  return (
+    YEAR.test(text) &&
+    !isRunningText(firstClause) &&
+    listWords(text).length <= MAX_DATELINE_WORD_COUNT
+  );
+}
+
+function hasSmallerType(row: Row, rowsAbove: Row[]): boolean {
+  const sampleRows = rowsAbove.filter(
+    ({ text }) => text.length >= MIN_TYPE_SAMPLE_CHARS && isRunningText(text),
+  );
+  return (
+    row.text.length >= MIN_TYPE_SAMPLE_CHARS &&
+    sampleRows.length > 0 &&
+    getCharacterWidth([row]) < SMALL_TYPE_RATIO * getCharacterWidth(sampleRows)
+  );
+}
+
+/** True for a row after which the body cannot resume. */
+function startsBackMatter(row: Row, rowsAbove: Row[]): boolean {
+  if (rowsAbove.length === 0) return isEndMarker(row.text) && isTitleCase(row.text);
+  if (isEndMarker(row.text))
+    return row.isInset || !endsSentence(row.text) || (row.hasGapAbove && isTitleCase(row.text));
+  if (!row.hasGapAbove) return false;
+  return (
+    row.distanceLines > MAX_SECTION_BREAK_LINES ||
+    FOOTNOTE_MARKER.test(row.text) ||
+    IMPRINT.test(foldText(row.text)) ||
+    (!row.isInset && hasSmallerType(row, rowsAbove))
+  );
+}
+
+/** True for a dateline, a signature or a line such as "End of the second volume". */
+function isTrailer(row: Row, previousRow: Row | undefined): boolean {
+  if (!previousRow) return false;
+  const continuesSentence = endsMidSentence(previousRow.text) && !isDateline(previousRow.text);
+  if (continuesSentence && !row.hasGapAbove) return false;
+  if (isDateline(row.text)) return true;
+  if (isRunningText(row.text)) return row.hasGapAbove && row.isInset && !endsSentence(row.text);
+  if (isEndMarker(row.text.split('.')[0] ?? '')) return row.hasGapAbove;
+  return row.isInset || (row.hasGapAbove && !endsSentence(row.text));
+}
+
+/** Returns the body: `rows` without ornaments, page numbers and whatever follows the ending. */
+export function removeBackMatter(rows: Row[]): Row[] {
+  const textRows: Row[] = [];
+  for (const row of rows.filter((candidate) => !isOrnament(candidate))) {
+    if (startsBackMatter(row, textRows)) break;
+    textRows.push(row);
+  }
+  const lastBodyIndex = textRows.findLastIndex(
+    (row, index) => !isTrailer(row, textRows[index - 1]),
+  );
+  return textRows.slice(0, lastBodyIndex + 1);
+}

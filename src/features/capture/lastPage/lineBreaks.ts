@@ -1,0 +1,91 @@
+import { getBounds, getCharacterWidth, listAdjacentPairs, type TextBox } from './geometry';
+import {
+  endsSentence,
+  foldText,
+  startsInLowerCase,
+  startsInUpperCase,
+  UNSPACED_CHARACTER,
+} from './textPatterns';
+
+/** The layout is measured near the ending, since prose can close with a few lines of verse. */
+const LAYOUT_SAMPLE_ROW_COUNT = 10;
+const FIT_TOLERANCE_CHARS = 3;
+const MIN_TURNOVER_INDENT_CHARS = 1.5;
+const MIN_EARLY_BREAK_RATIO = 0.3;
+const MIN_CAPITALIZED_RATIO = 0.8;
+const LINE_END_HYPHEN = /(?<=[\p{L}\p{M}])[-‐\u00ad¬]$/u;
+
+type LineBreak = [row: TextBox, nextRow: TextBox];
+
+interface Layout {
+  rightMargin: number;
+  isVerse: boolean;
+  /** True for verse that starts each line in upper case. */
+  isCapitalized: boolean;
+}
+
+/** True when the first word of `nextRow` would have fit on `row`, so the break is deliberate. */
+function isEarlyBreak([row, nextRow]: LineBreak, rightMargin: number): boolean {
+  const [nextWord = ''] = nextRow.text.split(' ');
+  const wordChars = UNSPACED_CHARACTER.test(nextWord) ? 2 : nextWord.length;
+  return rightMargin - row.right > (wordChars + FIT_TOLERANCE_CHARS) * getCharacterWidth([row]);
+}
+
+function detectLayout(rows: TextBox[]): Layout {
+  const rightMargin = getBounds(rows).right;
+  const midSentenceBreaks = listAdjacentPairs(rows).filter(([row]) => !endsSentence(row.text));
+  const earlyBreaks = midSentenceBreaks.filter((pair) => isEarlyBreak(pair, rightMargin));
+  const capitalizedBreaks = midSentenceBreaks.filter(([, next]) => startsInUpperCase(next.text));
+  const isRagged = capitalizedBreaks.some(
+    ([row]) => rightMargin - row.right > getCharacterWidth(rows),
+  );
+  const hasVerseCapitals =
+    (isRagged || capitalizedBreaks.length > 2) &&
+    capitalizedBreaks.length >= MIN_CAPITALIZED_RATIO * midSentenceBreaks.length;
+  return {
+    rightMargin,
+    isVerse:
+      hasVerseCapitals || earlyBreaks.length > MIN_EARLY_BREAK_RATIO * midSentenceBreaks.length,
+    isCapitalized: earlyBreaks.every(([, next]) => startsInUpperCase(next.text)),
+  };
+}
+
+/** True when `nextRow` holds the remainder of a verse line that is wider than the page. */
+function isTurnover([row, nextRow]: LineBreak, layout: Layout): boolean {
+  if (isEarlyBreak([row, nextRow], layout.rightMargin) || !startsInLowerCase(nextRow.text))
+    return false;
+  const indentChars = (nextRow.left - row.left) / getCharacterWidth([row]);
+  return layout.isCapitalized || indentChars > MIN_TURNOVER_INDENT_CHARS;
+}
+
+/** Without a dictionary, a compound shows only in its capital, its other hyphens or a repetition. */
+function isCompound([row, nextRow]: LineBreak, pageText: string): boolean {
+  const head = /[\p{L}\p{M}-]+$/u.exec(row.text)?.[0];
+  const tail = /^[\p{L}\p{M}\d-]+/u.exec(nextRow.text)?.[0];
+  if (!head || !tail) return false;
+  const word = head + tail;
+  return /\p{Ll}-[\p{Lu}\d]|-.+-/u.test(word) || pageText.includes(foldText(word));
+}
+
+function resolveLineBreak(lineBreak: LineBreak, layout: Layout, pageText: string): string {
+  const [{ text }, nextRow] = lineBreak;
+  if (LINE_END_HYPHEN.test(text)) return isCompound(lineBreak, pageText) ? text : text.slice(0, -1);
+  if (layout.isVerse && !isTurnover(lineBreak, layout)) return `${text}\n`;
+
+  const isUnspacedScript = UNSPACED_CHARACTER.test(text.slice(-2) + nextRow.text.charAt(0));
+  const isUnspacedDash = /\S[—–]\n|\p{L}\n—\S/u.test(`${text}\n${nextRow.text}`);
+  return isUnspacedScript || isUnspacedDash ? text : `${text} `;
+}
+
+/**
+ * Returns each row's text, dehyphenated and followed by its separator: a space, a newline in verse,
+ * or nothing. Concatenating any range of the result gives continuous text.
+ */
+export function resolveLineBreaks(rows: TextBox[]): string[] {
+  const layout = detectLayout(rows.slice(-LAYOUT_SAMPLE_ROW_COUNT));
+  const pageText = foldText(rows.map((row) => row.text).join('\n'));
+  return rows.map((row, index) => {
+    const nextRow = rows[index + 1];
+    return nextRow ? resolveLineBreak([row, nextRow], layout, pageText) : row.text;
+  });
+}
