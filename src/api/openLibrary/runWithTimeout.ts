@@ -1,0 +1,45 @@
+import { CatalogueError } from '@/services/openLibrary';
+
+class AbortError extends Error {
+  override name = 'AbortError';
+
+  constructor() {
+    super('Open Library request was aborted by callerSignal');
+  }
+}
+
+/**
+ * Runs `operation` with a signal that aborts after `timeoutMs` or when `callerSignal` aborts.
+ * It rejects without waiting for `operation`: on Android, Expo's fetch never settles the read of
+ * an interrupted response body.
+ */
+export function runWithTimeout<Result>(
+  operation: (signal: AbortSignal) => Promise<Result>,
+  timeoutMs: number,
+  callerSignal: AbortSignal | undefined,
+): Promise<Result> {
+  if (callerSignal?.aborted) return Promise.reject(new AbortError());
+
+  return new Promise((resolve, reject) => {
+    const controller = new AbortController();
+    const timer = setTimeout(() => cancelOperation(new CatalogueError('timeout')), timeoutMs);
+
+    function handleCallerAbort(): void {
+      cancelOperation(new AbortError());
+    }
+
+    function cancelOperation(error: Error): void {
+      reject(error);
+      releaseResources();
+      controller.abort();
+    }
+
+    function releaseResources(): void {
+      clearTimeout(timer);
+      callerSignal?.removeEventListener('abort', handleCallerAbort);
+    }
+
+    callerSignal?.addEventListener('abort', handleCallerAbort);
+    operation(controller.signal).finally(releaseResources).then(resolve, reject);
+  });
+}
