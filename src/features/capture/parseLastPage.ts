@@ -44,9 +44,9 @@ function listBlockEndings(recognition: TextRecognition): string[] {
 
 /** Extracts the ending and the search terms. docs/page-recognition.md describes each step. */
 export function parseLastPage(recognition: TextRecognition): LastPage {
-  const lines = estimateMissingBoxes(measureLines(recognition));
-  const rows = buildRows(orientLines(removeFacingPage(lines)));
-  const { runningHeader, remainingRows } = splitRunningHeader(rows);
+  const photoLines = estimateMissingBoxes(measureLines(recognition));
+  const { lines, isDirectionCertain } = orientLines(removeFacingPage(photoLines));
+  const { runningHeader, remainingRows } = splitRunningHeader(buildRows(lines));
   const bodyLines = resolveLineBreaks(removeBackMatter(remainingRows));
   if (bodyLines.length === 0) {
     return { draftClosingLine: '', closingSentence: '', runningHeader: null, searchPhrases: [] };
@@ -54,8 +54,9 @@ export function parseLastPage(recognition: TextRecognition): LastPage {
 
   const draftClosingLine = bodyLines.slice(-DRAFT_LINE_COUNT).join('');
   const closingSentence = findClosingSentence(bodyLines.join(''));
-  // With incomplete geometry, any block can be the last one.
-  const blockEndings = lines.some((line) => line.isEstimated) ? listBlockEndings(recognition) : [];
+  const isOrderCertain = isDirectionCertain && !photoLines.some((line) => line.isEstimated);
+  // When the reading order is uncertain, any block can be the last one.
+  const blockEndings = isOrderCertain ? [] : listBlockEndings(recognition);
   const searchPhrases = selectSearchPhrases(bodyLines.slice(0, findEndingIndex(bodyLines)), [
     draftClosingLine,
     closingSentence,

@@ -27,9 +27,10 @@ const IMPRINT =
   /^(printed (in|by|and|at|for)|(first )?published (by|in)|typeset|copyright|©|isbn|acheve d|imprime|imprenta|impres+o|gedruckt|druck (von|und)|finito di stampare|stampato)/;
 
 /** True for a page number, a row of symbols, or a fleuron recognized as a few letters. */
-export function isOrnament({ text, isInset }: Row): boolean {
+export function isOrnament({ text, isInset, hasGapAbove }: Row): boolean {
   if (isPageNumber(text) || !/[\p{L}\d]/u.test(text)) return true;
-  if (!isInset || endsSentence(text) || isEndMarker(text) || YEAR.test(text)) return false;
+  if (!isInset && !hasGapAbove) return false;
+  if (endsSentence(text) || isEndMarker(text) || YEAR.test(text)) return false;
   const isShortTitle = /^\p{Lu}\p{L}+( \d+)?$/u.test(text);
   return (
     !isShortTitle && countCharacterCells(listWords(text).join('')) <= MAX_ORNAMENT_LETTER_COUNT
@@ -60,7 +61,6 @@ function hasSmallerType(row: Row, rowsAbove: Row[]): boolean {
 
 /** True for a row after which the body cannot resume. */
 function startsBackMatter(row: Row, rowsAbove: Row[]): boolean {
-  if (rowsAbove.length === 0) return isEndMarker(row.text) && isTitleCase(row.text);
   if (isEndMarker(row.text))
     return row.isInset || !endsSentence(row.text) || (row.hasGapAbove && isTitleCase(row.text));
   if (!row.hasGapAbove) return false;
@@ -87,8 +87,8 @@ function isTrailer(row: Row, previousRow: Row | undefined): boolean {
 export function removeBackMatter(rows: Row[]): Row[] {
   const textRows: Row[] = [];
   for (const row of rows.filter((candidate) => !isOrnament(candidate))) {
-    if (startsBackMatter(row, textRows)) break;
-    textRows.push(row);
+    if (!startsBackMatter(row, textRows)) textRows.push(row);
+    else if (textRows.length > 0) break;
   }
   const lastBodyIndex = textRows.findLastIndex(
     (row, index) => !isTrailer(row, textRows[index - 1]),

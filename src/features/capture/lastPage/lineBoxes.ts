@@ -3,8 +3,6 @@ import type { Frame, Point, RecognizedLine, TextRecognition } from '@/services/t
 
 import { type Box, getBounds, getMedian, getSum, listAdjacentPairs } from './geometry';
 
-/** A steeper offset between the edges of consecutive lines is an indent, not skew. */
-const MAX_MARGIN_SLOPE = 0.25;
 const LONG_EDGE_RATIO = 0.5;
 
 export interface MeasuredLine {
@@ -31,15 +29,20 @@ function getAngleFromEdges(edges: Point[]): number {
   return Math.atan2(getSum(longEdges.map(({ y }) => y)), getSum(longEdges.map(({ x }) => x)));
 }
 
-/** Frames are axis-aligned, so skew shows only as the slope of the margin. */
+/** Frames are axis-aligned, so skew shows only as the slope of the margins (Theil-Sen estimator). */
 function getMarginSkew(frames: Frame[]): number {
-  const sortedFrames = [...frames].sort((a, b) => a.top - b.top);
-  const slopes = listAdjacentPairs(sortedFrames).flatMap(([upper, lower]) => {
-    const leftOffset = upper.left - lower.left;
-    const rightOffset = leftOffset + upper.width - lower.width;
-    return [leftOffset, rightOffset].map((offset) => offset / (lower.top - upper.top));
-  });
-  return Math.atan(getMedian(slopes.filter((slope) => Math.abs(slope) < MAX_MARGIN_SLOPE)) ?? 0);
+  // A line cannot be steeper than the diagonal of its frame; a larger slope is an indent.
+  const maxSlope = Math.min(...frames.map((frame) => frame.height / frame.width));
+  const slopes = frames.flatMap((upper) =>
+    frames
+      .filter((lower) => lower.top > upper.top)
+      .flatMap((lower) => {
+        const leftOffset = upper.left - lower.left;
+        const rightOffset = leftOffset + upper.width - lower.width;
+        return [leftOffset, rightOffset].map((offset) => offset / (lower.top - upper.top));
+      }),
+  );
+  return Math.atan(getMedian(slopes.filter((slope) => Math.abs(slope) < maxSlope)) ?? 0);
 }
 
 function transposeFrame({ left, top, width, height }: Frame): Frame {
@@ -47,12 +50,10 @@ function transposeFrame({ left, top, width, height }: Frame): Frame {
 }
 
 function getAngleFromFrames(frames: Frame[]): number {
-  const minLength =
-    LONG_EDGE_RATIO * Math.max(...frames.flatMap((frame) => [frame.width, frame.height]));
-  const wideFrames = frames.filter((frame) => frame.width >= minLength);
-  const tallFrames = frames.filter((frame) => frame.height >= minLength);
-  if (wideFrames.length >= tallFrames.length) return getMarginSkew(wideFrames);
-  return Math.PI / 2 - getMarginSkew(tallFrames.map(transposeFrame));
+  const totalWidth = getSum(frames.map((frame) => frame.width));
+  const totalHeight = getSum(frames.map((frame) => frame.height));
+  if (totalWidth >= totalHeight) return getMarginSkew(frames);
+  return Math.PI / 2 - getMarginSkew(frames.map(transposeFrame));
 }
 
 /** Returns the angle of the baselines in radians. It can be off by a half turn. */

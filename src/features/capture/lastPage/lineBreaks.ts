@@ -10,7 +10,7 @@ import {
 /** The layout is measured near the ending, since prose can close with a few lines of verse. */
 const LAYOUT_SAMPLE_ROW_COUNT = 10;
 const FIT_TOLERANCE_CHARS = 3;
-const MIN_TURNOVER_INDENT_CHARS = 1.5;
+const MIN_INDENT_CHARS = 1.5;
 const MIN_EARLY_BREAK_RATIO = 0.3;
 const MIN_CAPITALIZED_RATIO = 0.8;
 const LINE_END_HYPHEN = /(?<=[\p{L}\p{M}])[-‐\u00ad¬]$/u;
@@ -29,6 +29,10 @@ function isEarlyBreak([row, nextRow]: LineBreak, rightMargin: number): boolean {
   const [nextWord = ''] = nextRow.text.split(' ');
   const wordChars = UNSPACED_CHARACTER.test(nextWord) ? 2 : nextWord.length;
   return rightMargin - row.right > (wordChars + FIT_TOLERANCE_CHARS) * getCharacterWidth([row]);
+}
+
+function isIndented([row, nextRow]: LineBreak): boolean {
+  return nextRow.left - row.left > MIN_INDENT_CHARS * getCharacterWidth([row, nextRow]);
 }
 
 function detectLayout(rows: TextBox[]): Layout {
@@ -54,8 +58,7 @@ function detectLayout(rows: TextBox[]): Layout {
 function isTurnover([row, nextRow]: LineBreak, layout: Layout): boolean {
   if (isEarlyBreak([row, nextRow], layout.rightMargin) || !startsInLowerCase(nextRow.text))
     return false;
-  const indentChars = (nextRow.left - row.left) / getCharacterWidth([row]);
-  return layout.isCapitalized || indentChars > MIN_TURNOVER_INDENT_CHARS;
+  return layout.isCapitalized || isIndented([row, nextRow]);
 }
 
 /** Without a dictionary, a compound shows only in its capital, its other hyphens or a repetition. */
@@ -74,7 +77,8 @@ function resolveLineBreak(lineBreak: LineBreak, layout: Layout, pageText: string
 
   const isUnspacedScript = UNSPACED_CHARACTER.test(text.slice(-2) + nextRow.text.charAt(0));
   const isUnspacedDash = /\S[—–]\n|\p{L}\n—\S/u.test(`${text}\n${nextRow.text}`);
-  return isUnspacedScript || isUnspacedDash ? text : `${text} `;
+  const endsParagraph = isIndented(lineBreak) || isEarlyBreak(lineBreak, layout.rightMargin);
+  return isUnspacedScript || (isUnspacedDash && !endsParagraph) ? text : `${text} `;
 }
 
 /**

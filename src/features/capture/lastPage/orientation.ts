@@ -1,7 +1,9 @@
 import { isEndMarker } from './endMarker';
 import {
+  getBounds,
   getCenterY,
   getCharacterWidth,
+  getMedian,
   getSum,
   listAdjacentPairs,
   type PageLine,
@@ -17,6 +19,15 @@ import {
 } from './textPatterns';
 
 const MIN_RAGGEDNESS_CHARS = 4;
+const MIN_CERTAIN_VIOLATION_DIFFERENCE = 2;
+/** The text of a last page starts at the top, so its median lies above this share of the height. */
+const MAX_TEXT_CENTER_RATIO = 0.6;
+
+interface OrientedLines {
+  lines: PageLine[];
+  /** False when the top and the bottom of the page could be confused. */
+  isDirectionCertain: boolean;
+}
 
 function rotateHalfTurn(line: PageLine): PageLine {
   return { ...mirrorLine(line), top: -line.bottom, bottom: -line.top };
@@ -35,6 +46,12 @@ function getBlockDirection(lines: PageLine[]): number {
   return getSum(offsets.filter((offset) => Math.abs(offset) > characterWidth).map(Math.sign));
 }
 
+function hasBlankTop(lines: PageLine[]): boolean {
+  const { top, bottom } = getBounds(lines);
+  const textCenter = getMedian(lines.filter((line) => isRunningText(line.text)).map(getCenterY));
+  return (textCenter ?? top) - top > MAX_TEXT_CENTER_RATIO * (bottom - top);
+}
+
 /** Counts the signs that the text does not read from top to bottom. */
 function countOrderViolations(lines: PageLine[]): number {
   const texts = sortTopToBottom(lines)
@@ -45,15 +62,10 @@ function countOrderViolations(lines: PageLine[]): number {
   return [
     ...listAdjacentPairs(runningTexts).map(([a, b]) => endsSentence(a) && startsInLowerCase(b)),
     endsMidSentence(runningTexts.at(-1) ?? ''),
+    hasBlankTop(lines),
     isEndMarker(texts[0] ?? ''),
     isTitleCase(lastText) && !isEndMarker(lastText) && !/[\d.]/.test(lastText),
   ].filter(Boolean).length;
-}
-
-function isUpsideDown(lines: PageLine[]): boolean {
-  const blockDirection = getBlockDirection(lines);
-  if (blockDirection !== 0) return blockDirection < 0;
-  return countOrderViolations(lines.map(rotateHalfTurn)) < countOrderViolations(lines);
 }
 
 /** The lines of a sentence start at one margin and end unevenly; swapped axes reverse that. */
@@ -68,7 +80,14 @@ function isMirrored(lines: PageLine[]): boolean {
 }
 
 /** Flips the coordinates so that the text reads left to right and top to bottom. */
-export function orientLines(lines: PageLine[]): PageLine[] {
-  const uprightLines = isUpsideDown(lines) ? lines.map(rotateHalfTurn) : lines;
-  return isMirrored(uprightLines) ? uprightLines.map(mirrorLine) : uprightLines;
+export function orientLines(lines: PageLine[]): OrientedLines {
+  const rotatedLines = lines.map(rotateHalfTurn);
+  const blockDirection = getBlockDirection(lines);
+  const textDirection = countOrderViolations(rotatedLines) - countOrderViolations(lines);
+  const uprightLines = (blockDirection || textDirection) < 0 ? rotatedLines : lines;
+  return {
+    lines: isMirrored(uprightLines) ? uprightLines.map(mirrorLine) : uprightLines,
+    isDirectionCertain:
+      blockDirection !== 0 || Math.abs(textDirection) >= MIN_CERTAIN_VIOLATION_DIFFERENCE,
+  };
 }
