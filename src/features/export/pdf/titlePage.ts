@@ -1,0 +1,49 @@
+import { getYear } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
+import { PRINT_TEXT_STYLES } from '@/theme/print';
+
+import { type Block, createSpacer, scaleStyle, stackBlocks, type TextStyle } from './block';
+import { createLeafBlock } from './leafBlock';
+import { getTextCenterX } from './pageGeometry';
+import type { PdfEntry } from './pdfEntry';
+import type { Typesetter } from './typesetter';
+
+export const BOOK_TITLE = 'Book of Endings';
+
+// Points on A5.
+const LEAF_SIZE = 28;
+const LEAF_GAP = 21;
+const SUBTITLE_GAP = 8;
+
+// Fractions of the page height.
+const HEADING_TOP_RATIO = 0.287;
+const YEAR_RANGE_TOP_RATIO = 0.865;
+
+export function addTitlePage(typesetter: Typesetter, entries: readonly PdfEntry[]): void {
+  const { pdf, geometry, layOutText } = typesetter;
+  const { scale, height, textWidth } = geometry;
+
+  function layOutLine(text: string, style: TextStyle): Block {
+    return layOutText(text, scaleStyle(style, scale), textWidth);
+  }
+
+  const subtitle = `The last lines of ${formatCount(entries.length, 'book')}`;
+  const heading = stackBlocks([
+    createLeafBlock(pdf, LEAF_SIZE * scale),
+    createSpacer(LEAF_GAP * scale),
+    layOutLine(BOOK_TITLE, PRINT_TEXT_STYLES.heading),
+    createSpacer(SUBTITLE_GAP * scale),
+    layOutLine(subtitle, PRINT_TEXT_STYLES.subtitle),
+  ]);
+  const yearRange = layOutLine(formatYearRange(entries), PRINT_TEXT_STYLES.yearRange);
+
+  const centerX = getTextCenterX(geometry, 1);
+  pdf.addPage();
+  heading.draw(centerX, height * HEADING_TOP_RATIO);
+  yearRange.draw(centerX, height * YEAR_RANGE_TOP_RATIO);
+}
+
+function formatYearRange(entries: readonly PdfEntry[]): string {
+  const years = [...new Set(entries.map((entry) => getYear(entry.finishedOn)))].sort();
+  return years.length > 1 ? `${years[0]} – ${years.at(-1)}` : years.join('');
+}

@@ -1,0 +1,13 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+/**
+ * React Native's Jest environment with the `CanvasKit` global, from which
+ * `@shopify/react-native-skia/jestSetup.js` creates a `Skia` that really draws.
+ */
+module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await initializeCanvasKit();
+  }
+};
