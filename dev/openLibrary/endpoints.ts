@@ -2,6 +2,7 @@ import { type Request, type RequestHandler, type Response, Router } from 'expres
 import type { z } from 'zod';
 
 import { EDITIONS, hasIsbn } from './catalogue';
+import { sendCover } from './covers/sendCover';
 import { searchParametersSchema, searchWorks } from './search';
 import { searchInside, searchInsideParametersSchema } from './searchInside';
 
@@ -55,5 +56,6 @@ export function createEndpointRouter(): Router {
     .get('/search.json', createSearchHandler(searchParametersSchema, searchWorks))
     .get('/search/inside.json', createSearchHandler(searchInsideParametersSchema, searchInside))
     .get('/isbn/:isbn.json', redirectToEdition)
-    .get('/books/:id.json', sendEdition);
+    .get('/books/:id.json', sendEdition)
+    .get('/b/id/:id-:size.jpg', sendCover);
 }
