@@ -3,7 +3,7 @@ import type { LookupResult } from '@/domain/lookupResult';
 import { listComparableWords } from './queryText';
 
 function getIdentityKey({ title, authors }: LookupResult): string {
-  // Later authors are often translators or editors. Sorting equates "Austen, Jane" and "Jane Austen".
+  // Later authors are often translators. Sorting equates "Austen, Jane" and "Jane Austen".
   const authorWords = listComparableWords(authors[0] ?? '').sort();
   return `${listComparableWords(title).join(' ')}/${authorWords.join(' ')}`;
 }

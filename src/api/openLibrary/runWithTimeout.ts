@@ -40,6 +40,6 @@ export function runWithTimeout<Result>(
     }
 
     callerSignal?.addEventListener('abort', handleCallerAbort);
-    operation(controller.signal).finally(releaseResources).then(resolve, reject);
+    operation(controller.signal).finally(releaseResources).then(resolve, cancelOperation);
   });
 }

@@ -9,10 +9,10 @@ import { searchWorks } from './searchWorks';
 
 const MIN_KEYWORDS_LENGTH = 3;
 
-/** The Jaccard index of the two texts' words, from 0 to 1. */
+/** The Jaccard index of the two texts' words, from 0 to 1, ignoring a leading article. */
 function calculateSimilarity(firstText: string, secondText: string): number {
-  const firstWords = new Set(listComparableWords(firstText));
-  const secondWords = new Set(listComparableWords(secondText));
+  const firstWords = new Set(listComparableWords(buildKeywords(firstText)));
+  const secondWords = new Set(listComparableWords(buildKeywords(secondText)));
   const unionSize = new Set([...firstWords, ...secondWords]).size;
   return (firstWords.size + secondWords.size - unionSize) / Math.max(unionSize, 1);
 }
