@@ -39,7 +39,7 @@ function renderHtml(code: string, expiryNote: string): string {
   <body style="margin: 0; background: ${background};">
     <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="background: ${background};">
       <tr><td align="center" style="padding: 40px 16px;">
-        <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width: 440px; text-align: center;">
+        <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width: 440px; text-align: center; text-wrap: balance;">
           <tr><td style="padding-bottom: 24px; font: 600 22px/28px ${SERIF_FONTS}; color: ${accent};">Lastleaf</td></tr>
           <tr><td style="padding: 36px 24px 28px; background: ${surface}; border: 1px solid ${border}; border-radius: 16px;">
             <h1 style="margin: 0; font: 400 26px/34px ${SERIF_FONTS}; color: ${textPrimary};">${HEADING}</h1>
@@ -48,7 +48,7 @@ function renderHtml(code: string, expiryNote: string): string {
             <p style="margin: 16px 0 0; font: 14px/20px ${SANS_FONTS}; color: ${accent};">${expiryNote}</p>
             <p style="margin: 28px 0 0; padding-top: 24px; border-top: 1px solid ${border}; font: 14px/21px ${SANS_FONTS}; color: ${textSecondary};">${SECURITY_NOTE}</p>
           </td></tr>
-          <tr><td style="padding: 24px 24px 0; font: italic 14px/21px ${SERIF_FONTS}; color: ${textSecondary}; text-wrap: balance;">${FOOTER}</td></tr>
+          <tr><td style="padding: 24px 24px 0; font: italic 14px/21px ${SERIF_FONTS}; color: ${textSecondary};">${FOOTER}</td></tr>
         </table>
       </td></tr>
     </table>
