@@ -1,7 +1,7 @@
 import { getBounds, getMedian, getWidth, type PageLine } from './geometry';
 import { countCharacterCells, endsMidSentence, isRunningText } from './textPatterns';
 
-const MIN_FRAGMENT_COUNT = 3;
+const MIN_COLUMN_LINE_COUNT = 3;
 const MAX_FRAGMENT_CHARS = 16;
 const FULL_WIDTH_RATIO = 0.85;
 
@@ -16,16 +16,18 @@ function groupIntoColumns(lines: PageLine[]): PageLine[][] {
   return columns;
 }
 
-/** True for a column of short fragments: a page that the edge of the photo cuts off. */
-function isCropped(column: PageLine[]): boolean {
-  const lengths = column
-    .filter((line) => endsMidSentence(line.text))
-    .map((line) => countCharacterCells(line.text));
-  return lengths.length >= MIN_FRAGMENT_COUNT && (getMedian(lengths) ?? 0) <= MAX_FRAGMENT_CHARS;
+function listRunningTexts(column: PageLine[]): string[] {
+  return column.map((line) => line.text).filter(isRunningText);
 }
 
-function countTextLines(column: PageLine[]): number {
-  return column.filter((line) => isRunningText(line.text)).length;
+function isTextColumn(column: PageLine[]): boolean {
+  return listRunningTexts(column).length >= MIN_COLUMN_LINE_COUNT;
+}
+
+/** True for a column of short fragments: a page that the edge of the photo cuts off. */
+function isCropped(column: PageLine[]): boolean {
+  const lengths = listRunningTexts(column).filter(endsMidSentence).map(countCharacterCells);
+  return lengths.length >= MIN_COLUMN_LINE_COUNT && (getMedian(lengths) ?? 0) <= MAX_FRAGMENT_CHARS;
 }
 
 /** Selects the widest column. Of two whole pages, the last page is the one with fewer lines. */
@@ -38,11 +40,15 @@ function selectMainColumn(columns: PageLine[][]): PageLine[] | undefined {
 
 /** Returns the lines of the photographed page, in their original order. */
 export function removeFacingPage(lines: PageLine[]): PageLine[] {
-  const wholeColumns = groupIntoColumns(lines).filter((column) => !isCropped(column));
-  if (countTextLines(wholeColumns.flat()) === 0) return lines;
-
-  // A single short body line need not overlap the header or the imprint of its own page.
-  const mainColumn = selectMainColumn(wholeColumns) ?? [];
-  const pageLines = new Set(countTextLines(mainColumn) > 2 ? mainColumn : wholeColumns.flat());
+  const columns = groupIntoColumns(lines);
+  const wholeColumns = columns.filter((column) => !isCropped(column));
+  // Verse with short lines resembles a cropped column.
+  const candidates = listRunningTexts(wholeColumns.flat()).length > 0 ? wholeColumns : columns;
+  const mainColumn = selectMainColumn(candidates) ?? [];
+  // A short body need not overlap the header or the imprint of its own page.
+  const sideColumns = isTextColumn(mainColumn)
+    ? []
+    : candidates.filter((column) => !isTextColumn(column));
+  const pageLines = new Set([mainColumn, ...sideColumns].flat());
   return lines.filter((line) => pageLines.has(line));
 }

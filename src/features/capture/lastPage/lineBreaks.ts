@@ -1,9 +1,11 @@
-import { getBounds, getCharacterWidth, listAdjacentPairs, type TextBox } from './geometry';
+import { getBounds, getCharacterWidth, listAdjacentPairs } from './geometry';
+import type { Row } from './rows';
 import {
   endsSentence,
   foldText,
   startsInLowerCase,
   startsInUpperCase,
+  startsWithMinorWord,
   UNSPACED_CHARACTER,
 } from './textPatterns';
 
@@ -15,7 +17,7 @@ const MIN_EARLY_BREAK_RATIO = 0.3;
 const MIN_CAPITALIZED_RATIO = 0.8;
 const LINE_END_HYPHEN = /(?<=[\p{L}\p{M}])[-‐\u00ad¬]$/u;
 
-type LineBreak = [row: TextBox, nextRow: TextBox];
+type LineBreak = [row: Row, nextRow: Row];
 
 interface Layout {
   rightMargin: number;
@@ -26,6 +28,7 @@ interface Layout {
 
 /** True when the first word of `nextRow` would have fit on `row`, so the break is deliberate. */
 function isEarlyBreak([row, nextRow]: LineBreak, rightMargin: number): boolean {
+  if (row.isEstimated) return false;
   const [nextWord = ''] = nextRow.text.split(' ');
   const wordChars = UNSPACED_CHARACTER.test(nextWord) ? 2 : nextWord.length;
   return rightMargin - row.right > (wordChars + FIT_TOLERANCE_CHARS) * getCharacterWidth([row]);
@@ -35,21 +38,30 @@ function isIndented([row, nextRow]: LineBreak): boolean {
   return nextRow.left - row.left > MIN_INDENT_CHARS * getCharacterWidth([row, nextRow]);
 }
 
-function detectLayout(rows: TextBox[]): Layout {
-  const rightMargin = getBounds(rows).right;
-  const midSentenceBreaks = listAdjacentPairs(rows).filter(([row]) => !endsSentence(row.text));
-  const earlyBreaks = midSentenceBreaks.filter((pair) => isEarlyBreak(pair, rightMargin));
-  const capitalizedBreaks = midSentenceBreaks.filter(([, next]) => startsInUpperCase(next.text));
-  const isRagged = capitalizedBreaks.some(
-    ([row]) => rightMargin - row.right > getCharacterWidth(rows),
+function isHangingIndent([row, nextRow]: LineBreak): boolean {
+  return isIndented([row, nextRow]) && startsInLowerCase(nextRow.text);
+}
+
+/** One or two capitals can be names, but prose never capitalizes "and" inside a sentence. */
+function hasVerseCapitals(midSentenceBreaks: LineBreak[]): boolean {
+  const capitalizedTexts = midSentenceBreaks.map(([, next]) => next.text).filter(startsInUpperCase);
+  return (
+    capitalizedTexts.length >= MIN_CAPITALIZED_RATIO * midSentenceBreaks.length &&
+    (capitalizedTexts.length > 2 || capitalizedTexts.some(startsWithMinorWord))
   );
-  const hasVerseCapitals =
-    (isRagged || capitalizedBreaks.length > 2) &&
-    capitalizedBreaks.length >= MIN_CAPITALIZED_RATIO * midSentenceBreaks.length;
+}
+
+function detectLayout(rows: Row[]): Layout {
+  const rightMargin = getBounds(rows.filter((row) => !row.isEstimated)).right;
+  const midSentenceBreaks = listAdjacentPairs(rows).filter(
+    ([row, nextRow]) => !endsSentence(row.text) && !isHangingIndent([row, nextRow]),
+  );
+  const earlyBreaks = midSentenceBreaks.filter((pair) => isEarlyBreak(pair, rightMargin));
   return {
     rightMargin,
     isVerse:
-      hasVerseCapitals || earlyBreaks.length > MIN_EARLY_BREAK_RATIO * midSentenceBreaks.length,
+      hasVerseCapitals(midSentenceBreaks) ||
+      earlyBreaks.length > MIN_EARLY_BREAK_RATIO * midSentenceBreaks.length,
     isCapitalized: earlyBreaks.every(([, next]) => startsInUpperCase(next.text)),
   };
 }
@@ -85,7 +97,7 @@ function resolveLineBreak(lineBreak: LineBreak, layout: Layout, pageText: string
  * Returns each row's text, dehyphenated and followed by its separator: a space, a newline in verse,
  * or nothing. Concatenating any range of the result gives continuous text.
  */
-export function resolveLineBreaks(rows: TextBox[]): string[] {
+export function resolveLineBreaks(rows: Row[]): string[] {
   const layout = detectLayout(rows.slice(-LAYOUT_SAMPLE_ROW_COUNT));
   const pageText = foldText(rows.map((row) => row.text).join('\n'));
   return rows.map((row, index) => {

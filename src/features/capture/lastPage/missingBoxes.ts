@@ -47,7 +47,10 @@ export function estimateMissingBoxes(lines: MeasuredLine[]): PageLine[] {
 
     const blockAnchors = anchors.filter((anchor) => anchor.blockIndex === blockIndex);
     const candidates = blockAnchors.length > 0 ? blockAnchors : anchors;
-    const nearest = findAnchor(candidates, (anchor) => Math.abs(anchor.index - index));
+    // The lines of an unmeasured block share one anchor, which keeps them together.
+    const targetIndex =
+      blockAnchors.length > 0 ? index : lines.findIndex((line) => line.blockIndex === blockIndex);
+    const nearest = findAnchor(candidates, (anchor) => Math.abs(anchor.index - targetIndex));
     const { left } = findAnchor(candidates, (anchor) => -getWidth(anchor));
     const lineOffset = index - nearest.index + BLOCK_GAP_LINES * (blockIndex - nearest.blockIndex);
     const y = getCenterY(nearest) + lineOffset * linePitch;

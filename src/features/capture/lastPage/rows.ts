@@ -19,6 +19,7 @@ const ROW_TOLERANCE_CHARS = 1.2;
 /** A printed line, which the recognizer splits into several `segments` at wide spaces. */
 interface MergedLine extends TextBox {
   segments: PageLine[];
+  isEstimated: boolean;
 }
 
 export interface Row extends MergedLine {
@@ -43,7 +44,12 @@ function mergeSegments(lines: PageLine[], tolerance: number): MergedLine[] {
   }
   return groups.map((group) => {
     const segments = group.sort((a, b) => a.left - b.left);
-    return { ...getBounds(segments), segments, text: segments.map(({ text }) => text).join(' ') };
+    return {
+      ...getBounds(segments),
+      segments,
+      isEstimated: segments.some((segment) => segment.isEstimated),
+      text: segments.map(({ text }) => text).join(' '),
+    };
   });
 }
 

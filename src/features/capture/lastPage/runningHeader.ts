@@ -1,4 +1,4 @@
-import { isOrnament } from './backMatter';
+import { isOrnament, removeBackMatter } from './backMatter';
 import { isChapterLabel } from './chapterLabel';
 import { getBounds, getCenterX, getCharacterWidth } from './geometry';
 import type { Row } from './rows';
@@ -38,6 +38,7 @@ function isCenteredAboveBody(row: Row, rowsBelow: Row[]): boolean {
 /** The test for leaving `row` out of the draft. */
 function isProbableHeader(row: Row, rowsBelow: Row[]): boolean {
   if (!rowsBelow[0]?.hasGapAbove || CLAUSE_PUNCTUATION.test(row.text)) return false;
+  if (isRunningText(row.text) && removeBackMatter(rowsBelow).length === 0) return false;
   if (hasSeparatePageNumber(row)) return true;
   if (endsSentence(row.text)) {
     return row.isInset && isTitleCase(row.text) && isRunningText(rowsBelow[0].text);
@@ -47,11 +48,14 @@ function isProbableHeader(row: Row, rowsBelow: Row[]): boolean {
 
 /** The stricter test for sending a probable header: its layout must rule out a body line. */
 function isCertainHeader(row: Row, rowsBelow: Row[]): boolean {
-  if (row.segments.some((segment) => segment.isEstimated)) return false;
-  if (hasSeparatePageNumber(row)) return !endsSentence(row.text) || isTitleCase(row.text);
-  if (endsSentence(row.text)) return false;
-  if (isRunningText(row.text)) return isCenteredAboveBody(row, rowsBelow);
-  return row.isInset || ATTACHED_PAGE_NUMBER.test(row.text);
+  if (row.isEstimated) return false;
+  if (isRunningText(row.text)) {
+    // A number beside a flush-left row can be a verse line number.
+    const isNumbered = row.isInset && hasSeparatePageNumber(row);
+    return !endsSentence(row.text) && (isNumbered || isCenteredAboveBody(row, rowsBelow));
+  }
+  if (hasSeparatePageNumber(row)) return true;
+  return !endsSentence(row.text) && (row.isInset || ATTACHED_PAGE_NUMBER.test(row.text));
 }
 
 /** Separates the running header from the rows below it. */

@@ -39,6 +39,10 @@ export function startsInUpperCase(text: string): boolean {
   return /^\P{L}*\p{Lu}/u.test(text);
 }
 
+export function startsWithMinorWord(text: string): boolean {
+  return MINOR_WORDS.has(listWords(text.toLowerCase())[0] ?? '');
+}
+
 /** True for "The Mill on the Floss" and for "THE MILL ON THE FLOSS". */
 export function isTitleCase(text: string): boolean {
   return (
