@@ -54,3 +54,7 @@ export function findFeelingByLabel(feelings: Feeling[], label: string): Feeling 
 export function selectFeelings(feelings: Feeling[], feelingIds: string[]): Feeling[] {
   return feelingIds.flatMap((id) => feelings.find((feeling) => feeling.id === id) ?? []);
 }
+
+export function getFeelingLabels(feelings: Feeling[], feelingIds: string[]): string[] {
+  return selectFeelings(feelings, feelingIds).map(({ label }) => label);
+}

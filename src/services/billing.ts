@@ -29,3 +29,7 @@ export class BillingError extends Error {
     this.code = code;
   }
 }
+
+export function hasBillingErrorCode(error: unknown, code: BillingErrorCode): boolean {
+  return error instanceof BillingError && error.code === code;
+}

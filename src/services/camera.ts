@@ -2,7 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { PermissionSource } from './permission';
 
-interface CameraViewProps {
+export interface CameraViewProps {
   /** The capture session runs only while this is true. */
   isActive: boolean;
   isTorchOn: boolean;

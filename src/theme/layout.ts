@@ -9,6 +9,14 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  /** Two items at opposite edges; the second wraps when large text needs the width. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   pressed: { opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
   /** Side gutters on a phone; a centered column on a tablet. */

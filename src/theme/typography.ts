@@ -20,6 +20,7 @@ export const typography = {
   },
   heading: { fontFamily: fonts.serifSemiBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
   bookTitle: { fontFamily: fonts.serifSemiBold, fontSize: 17, lineHeight: 22 },
+  spineTitle: { fontFamily: fonts.serifSemiBold, fontSize: 12.5, lineHeight: 15 },
   editor: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 37 },
   closingLineLarge: { fontFamily: fonts.serif, fontSize: 28, lineHeight: 40 },
   closingLineMedium: { fontFamily: fonts.serif, fontSize: 23, lineHeight: 35 },

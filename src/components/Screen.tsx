@@ -1,0 +1,71 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { layout } from '@/theme/layout';
+import { spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/theme';
+
+import { HeaderBar } from './HeaderBar';
+import { useScreenInsets } from './useScreenInsets';
+
+interface ScreenProps {
+  /** An absolutely positioned view behind everything else. */
+  backdrop?: ReactElement;
+  /** Defaults to a bar with a Back button. */
+  header?: ReactNode;
+  /** Pinned to the bottom edge, or above the keyboard. */
+  footer?: ReactElement | null;
+  children?: ReactNode;
+}
+
+/** A scrolling screen that keeps the caret and its footer above the keyboard. */
+export function Screen({
+  backdrop,
+  header = <HeaderBar />,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      {backdrop}
+      {header}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          layout.contentColumn,
+          styles.content,
+          { paddingBottom: spacing.sm + (footer ? 0 : insets.bottom) },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.footer, { paddingBottom: insets.bottom }]}
+        >
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[layout.contentColumn, styles.footerContent]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: spacing.gutter, paddingTop: spacing.xs },
+  footer: { backgroundColor: colors.background },
+  footerContent: { gap: spacing.sm, paddingVertical: spacing.sm },
+}));

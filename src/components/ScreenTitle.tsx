@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
+
+import { AppText } from './AppText';
+
+interface ScreenTitleProps {
+  title: string;
+  subtitle?: string;
+}
+
+export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactElement {
+  return (
+    <View>
+      <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {title}
+      </AppText>
+      {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
+    </View>
+  );
+}
