@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { type SheetController, useSheet } from '@/components/sheet/useSheet';
+import { saveEnding } from '@/database/endingMutations';
+import { useJournalMutation } from '@/database/journalHooks';
+import { restartReminder } from '@/features/reminder/reminder';
+import { useReminderAction } from '@/features/reminder/useReminderAction';
+import type { CalendarDate } from '@/lib/dates';
+import type { RootNavigation } from '@/navigation/types';
+import { useServices } from '@/services/servicesContext';
+
+import type { EditorStore } from './editorStore';
+import { findDuplicateDate } from './saveRules';
+
+export interface EndingSaver {
+  save: (options?: { isDuplicateAllowed: boolean }) => void;
+  retry: () => void;
+  hasFailed: boolean;
+  duplicateDate: CalendarDate | null;
+  duplicateSheet: SheetController;
+}
+
+export function useSaveEnding(store: EditorStore): EndingSaver {
+  const navigation = useNavigation<RootNavigation>();
+  const { haptics } = useServices();
+  const rescheduleReminder = useReminderAction(restartReminder);
+  const duplicateSheet = useSheet();
+  const [duplicateDate, setDuplicateDate] = useState<CalendarDate | null>(null);
+
+  const saving = useJournalMutation(async (database, isDuplicateAllowed: boolean) => {
+    const foundDate = isDuplicateAllowed
+      ? null
+      : await findDuplicateDate(database, store.getState());
+    if (foundDate === null) await saveEnding(database, store.getState().draft);
+    return foundDate;
+  });
+
+  function leaveEditor(): void {
+    const { draft, isNewEnding } = store.getState();
+    store.setState({ status: 'closed' });
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility('Ending saved');
+    rescheduleReminder();
+    if (isNewEnding) navigation.popTo('Shelf', { savedEndingId: draft.id });
+    else navigation.goBack();
+  }
+
+  function warnOfDuplicate(foundDate: CalendarDate): void {
+    store.setState({ status: 'editing' });
+    setDuplicateDate(foundDate);
+    duplicateSheet.open();
+  }
+
+  function save({ isDuplicateAllowed } = { isDuplicateAllowed: false }): void {
+    if (store.getState().status !== 'editing') return;
+    store.setState({ status: 'saving' });
+    saving.mutate(isDuplicateAllowed, {
+      onSuccess: (foundDate) => (foundDate === null ? leaveEditor() : warnOfDuplicate(foundDate)),
+      onError: () => store.setState({ status: 'editing' }),
+    });
+  }
+
+  return {
+    save,
+    retry: () => save({ isDuplicateAllowed: saving.variables ?? false }),
+    hasFailed: saving.isError,
+    duplicateDate,
+    duplicateSheet,
+  };
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { LoadErrorView } from '@/components/LoadErrorView';
+import { ActionRow } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Confirmation } from '@/components/sheet/Confirmation';
+import { WriteErrorNotice } from '@/components/WriteErrorNotice';
+import { listEndingsWithOnlyFeeling } from '@/database/endingQueries';
+import { deleteCustomFeeling, type FeelingWithCount } from '@/database/feelings';
+import { useJournalMutation, useJournalQuery } from '@/database/journalHooks';
+import { BookCover } from '@/features/covers/BookCover';
+import { formatCount } from '@/lib/text';
+import { useSettingsStore } from '@/state/settings';
+import { sizes } from '@/theme/metrics';
+
+import { clearFeelingFilter } from './clearFeelingFilter';
+
+const MAX_LISTED_BOOK_COUNT = 50;
+
+interface DeleteFeelingPromptProps {
+  feeling: FeelingWithCount;
+  onDone: () => void;
+  onEditEnding: (endingId: string) => void;
+}
+
+/** Asks for confirmation, or lists the books that block the deletion. */
+export function DeleteFeelingPrompt({
+  feeling,
+  onDone,
+  onEditEnding,
+}: DeleteFeelingPromptProps): ReactElement | null {
+  const settingsStore = useSettingsStore();
+  const blockersQuery = useJournalQuery(['feeling-blockers', feeling.id], (database) =>
+    listEndingsWithOnlyFeeling(database, feeling.id),
+  );
+  const deletion = useJournalMutation(async (database) => {
+    await deleteCustomFeeling(database, feeling.id);
+    clearFeelingFilter(settingsStore, feeling.id);
+  });
+
+  if (blockersQuery.isPending) return null;
+  if (blockersQuery.isError) return <LoadErrorView onRetry={blockersQuery.refetch} />;
+
+  const blockers = blockersQuery.data;
+  if (blockers.length === 0) {
+    return (
+      <Confirmation
+        message={
+          feeling.endingCount === 0
+            ? 'No ending has this feeling.'
+            : `It will be removed from ${formatCount(feeling.endingCount, 'ending')}. The endings and their other feelings stay.`
+        }
+        confirmLabel="Delete feeling"
+        isBusy={deletion.isPending}
+        onConfirm={() => deletion.mutate(undefined, { onSuccess: () => onDone() })}
+        onCancel={onDone}
+      >
+        {deletion.isError && <WriteErrorNotice title="Couldn't delete this feeling" />}
+      </Confirmation>
+    );
+  }
+
+  return (
+    <>
+      <AppText role="alert" color="textSecondary">
+        Not yet: it is the only feeling on {formatCount(blockers.length, 'book')}. Every ending
+        needs one, so choose another first.
+      </AppText>
+      <RowGroup>
+        {blockers.slice(0, MAX_LISTED_BOOK_COUNT).map((ending) => (
+          <ActionRow
+            key={ending.id}
+            leading={<BookCover book={ending} width={sizes.coverSmall} />}
+            label={ending.title}
+            description={ending.author ?? undefined}
+            onPress={() => onEditEnding(ending.id)}
+          />
+        ))}
+      </RowGroup>
+      {blockers.length > MAX_LISTED_BOOK_COUNT && (
+        <AppText variant="small" color="textSecondary" isCentered>
+          and {formatCount(blockers.length - MAX_LISTED_BOOK_COUNT, 'more book')}
+        </AppText>
+      )}
+      <Button variant="secondary" label="Keep feeling" onPress={onDone} />
+    </>
+  );
+}

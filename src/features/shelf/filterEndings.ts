@@ -1,0 +1,21 @@
+import type { EndingSummary } from '@/domain/ending';
+import { normalizeSearchText } from '@/lib/searchText';
+
+export interface ShelfFilter {
+  feelingId: string | null;
+  searchText: string;
+}
+
+/** Keeps the endings that have the feeling, and every search word in their title or author. */
+export function filterEndings(
+  endings: EndingSummary[],
+  { feelingId, searchText }: ShelfFilter,
+): EndingSummary[] {
+  const searchWords = normalizeSearchText(searchText).split(' ').filter(Boolean);
+  let matches =
+    feelingId === null
+      ? endings
+      : endings.filter(({ feelingIds }) => feelingIds.includes(feelingId));
+  for (const word of searchWords) matches = matches.filter(({ bookKey }) => bookKey.includes(word));
+  return matches;
+}
