@@ -2,12 +2,11 @@ import type { LookupResult } from '@/domain/lookupResult';
 import type { OpenLibraryClient } from '@/services/openLibrary';
 
 import type { RequestContext } from './http';
-import { mergeIdenticalWorks } from './mergeIdenticalWorks';
 import { runWithTimeout } from './runWithTimeout';
 import { searchByIsbn } from './searchByIsbn';
 import { searchByPhrases } from './searchByPhrases';
 import { searchByKeywords, searchByTitle } from './searchByTitle';
-import { MAX_MATCH_COUNT } from './searchWorks';
+import { selectTopMatches } from './topMatches';
 
 export const OPEN_LIBRARY_URL = 'https://openlibrary.org';
 const OPEN_LIBRARY_COVERS_URL = 'https://covers.openlibrary.org';
@@ -38,7 +37,7 @@ export function createOpenLibraryClient({
       timeoutMs,
       callerSignal,
     );
-    return mergeIdenticalWorks(matches).slice(0, MAX_MATCH_COUNT);
+    return selectTopMatches(matches);
   }
 
   return {

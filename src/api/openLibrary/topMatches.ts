@@ -1,6 +1,7 @@
 import type { LookupResult } from '@/domain/lookupResult';
 
 import { listComparableWords } from './queryText';
+import { MAX_MATCH_COUNT } from './searchWorks';
 
 function getIdentityKey({ title, authors }: LookupResult): string {
   // Later authors are often translators. Sorting equates "Austen, Jane" and "Jane Austen".
@@ -12,7 +13,7 @@ function getIdentityKey({ title, authors }: LookupResult): string {
  * Open Library lists some books under several work keys. The first match keeps its index and takes
  * a missing cover or year from its duplicates.
  */
-export function mergeIdenticalWorks(matches: LookupResult[]): LookupResult[] {
+function mergeIdenticalWorks(matches: LookupResult[]): LookupResult[] {
   const matchesByIdentity = new Map<string, LookupResult>();
   for (const match of matches) {
     const identityKey = getIdentityKey(match);
@@ -24,4 +25,9 @@ export function mergeIdenticalWorks(matches: LookupResult[]): LookupResult[] {
     });
   }
   return Array.from(matchesByIdentity.values());
+}
+
+/** Returns the first `MAX_MATCH_COUNT` distinct works. */
+export function selectTopMatches(matches: LookupResult[]): LookupResult[] {
+  return mergeIdenticalWorks(matches).slice(0, MAX_MATCH_COUNT);
 }
