@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { useOpenSystemSettings } from '@/components/useOpenSystemSettings';
+import { useSetting } from '@/state/settings';
+
+export function ReminderBlockedNotice(): ReactElement | null {
+  const openSystemSettings = useOpenSystemSettings();
+  if (!useSetting('isReminderBlocked')) return null;
+  return (
+    <Notice
+      tone="info"
+      title="Allow notifications in system settings"
+      message="The reminder stays off until your phone lets Lastleaf send it."
+      action={{ label: 'Open Settings', onPress: openSystemSettings }}
+    />
+  );
+}
