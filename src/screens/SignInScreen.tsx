@@ -1,0 +1,34 @@
+import { type ComponentType, type ReactElement, useState } from 'react';
+
+import { showToast } from '@/components/Toast';
+import type { Account } from '@/domain/account';
+import { CodeStep } from '@/features/account/CodeStep';
+import { CreateAccountStep } from '@/features/account/CreateAccountStep';
+import { EmailStep } from '@/features/account/EmailStep';
+import { PasswordStep } from '@/features/account/PasswordStep';
+import { ResetSentStep } from '@/features/account/ResetSentStep';
+import type { SignInStep, SignInStepProps } from '@/features/account/signInStep';
+import type { RootScreenProps } from '@/navigation/types';
+import { useAccountStore } from '@/state/accountState';
+
+const STEP_COMPONENTS: Record<SignInStep['name'], ComponentType<SignInStepProps>> = {
+  email: EmailStep,
+  code: CodeStep,
+  password: PasswordStep,
+  'create-account': CreateAccountStep,
+  'reset-sent': ResetSentStep,
+};
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+  const accountStore = useAccountStore();
+  const [step, setStep] = useState<SignInStep>({ name: 'email', email: '' });
+  const Step = STEP_COMPONENTS[step.name];
+
+  async function signIn(request: () => Promise<Account>): Promise<void> {
+    accountStore.setState({ account: await request(), cachedEntitlement: null });
+    showToast('Signed in');
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <Step email={step.email} onChangeStep={setStep} signIn={signIn} />;
+}
