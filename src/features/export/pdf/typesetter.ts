@@ -32,6 +32,8 @@ export function createTypesetter(title: string, paperSize: PaperSize, fonts: Pdf
     autoFirstPage: false,
     // The default, Helvetica, is not part of pdfkit's build for React Native.
     font: '',
+    // Deflating in JavaScript would take a quarter of the export time to save about 2 KB a page.
+    compress: false,
     pdfVersion: '1.7',
     displayTitle: true,
     info: { Title: title, Creator: 'Lastleaf' },
