@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface FirebaseSettings {
   apiKey: string;
   projectId: string;
@@ -8,13 +10,19 @@ export interface FirebaseSettings {
 /** The default region of Cloud Functions, which functions/ does not override. */
 export const FUNCTIONS_REGION = 'us-central1';
 
+const variableSchema = z.string().trim().min(1);
+const environmentSchema = z.tuple([variableSchema, variableSchema]);
+
 /** Returns null unless the build has both settings. */
 export function readFirebaseSettings(): FirebaseSettings | null {
   // Expo inlines a variable only when it is written as process.env.EXPO_PUBLIC_NAME.
-  const apiKey = process.env.EXPO_PUBLIC_FIREBASE_API_KEY?.trim();
-  const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID?.trim();
-  if (!apiKey || !projectId) return null;
+  const environment = environmentSchema.safeParse([
+    process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  ]);
+  if (!environment.success) return null;
 
+  const [apiKey, projectId] = environment.data;
   const functionsUrl = `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
   return { apiKey, projectId, functionsUrl };
 }
