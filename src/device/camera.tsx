@@ -11,7 +11,13 @@ import {
   Camera as VisionCamera,
 } from 'react-native-vision-camera';
 
-import type { BarcodeViewProps, Camera, CameraDevice, PhotoViewProps } from '@/services/camera';
+import type {
+  BarcodeViewProps,
+  Camera,
+  CameraDevice,
+  CameraViewProps,
+  PhotoViewProps,
+} from '@/services/camera';
 import type { PermissionStatus } from '@/services/permission';
 
 import { ensureDirectory, getCachePath, TEMPORARY_DIRECTORY_NAMES, toFileUri } from './fileSystem';
@@ -30,7 +36,7 @@ const DEVICE_FILTER: DeviceFilter =
 
 function getSessionProps(
   device: VisionCameraDevice,
-  { isActive, isTorchOn, onError }: Omit<PhotoViewProps, 'ref'>,
+  { isActive, isTorchOn, onError }: CameraViewProps,
 ): CameraProps {
   return {
     device,

@@ -11,6 +11,7 @@ import { mediaStore } from './mediaStore';
 import { createNotifications } from './notifications';
 import { loadPdfFonts } from './pdfFonts';
 import { shareSheet } from './shareSheet';
+import { softKeyboard } from './softKeyboard';
 import { openSqlConnection } from './sqlConnection';
 import { systemInterface } from './systemInterface';
 import { textRecognizer } from './textRecognizer';
@@ -34,6 +35,7 @@ export function createDeviceServices(): DeviceServices {
     notifications: createNotifications(),
     openSqlConnection,
     shareSheet,
+    softKeyboard,
     systemInterface,
     textRecognizer,
   };

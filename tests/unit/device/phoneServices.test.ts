@@ -15,6 +15,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-bootsplash', () => ({}));
+jest.mock('react-native-keyboard-controller', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 
