@@ -1,6 +1,5 @@
-const path = require('node:path');
-
 const preset = require('jest-expo/ios/jest-preset');
+const path = require('node:path');
 
 const ES_MODULE_PACKAGES = [
   'react-native',
