@@ -1,10 +1,16 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { z } from 'zod';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const environmentSchema = z.object({ PATH: z.string(), CHROMIUM_PATH: z.string().optional() });
+
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const { PATH, CHROMIUM_PATH } = environmentSchema.parse(process.env);
+  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+
+  const directories = PATH.split(path.delimiter);
   const executablePath = directories
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
@@ -19,7 +25,7 @@ function findChromium(): string {
 /** Playwright launch options for the installed Chromium. */
 export function getChromiumOptions(): { executablePath: string; args: string[] } {
   return {
-    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    executablePath: findChromium(),
     args: ['--disable-gpu', '--disable-quic'],
   };
 }

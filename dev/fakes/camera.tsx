@@ -73,7 +73,8 @@ export function createFakeCamera(conditions: ConditionsStore, mediaStore: MediaS
     emitCodes: (codes) => codeListeners.forEach((listener) => listener(codes)),
     getPermission,
     requestPermission: getPermission,
-    getBackDevice: () => (conditions.getState().camera === 'missing' ? null : { hasTorch: true }),
+    getBackDevice: () =>
+      Promise.resolve(conditions.getState().camera === 'missing' ? null : { hasTorch: true }),
     BarcodeView,
     PhotoView,
   };

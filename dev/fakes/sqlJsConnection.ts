@@ -19,11 +19,11 @@ export function createSqlJsConnection(sqlJs: SqlJsStatic, file?: Uint8Array): Sq
   const pragmas: string[] = [];
 
   function listRows(sql: string, parameters: SqlValue[]): unknown[] {
-    if (CONNECTION_PRAGMA.test(sql)) pragmas.push(sql);
     const statement = database.prepare(sql, parameters);
     try {
       const rows: unknown[] = [];
       while (statement.step()) rows.push(statement.getAsObject());
+      if (CONNECTION_PRAGMA.test(sql)) pragmas.push(sql);
       return rows;
     } finally {
       statement.free();

@@ -12,10 +12,10 @@ import type { PlanId } from '@/domain/entitlement';
 import { raceTimeout } from '@/lib/timeout';
 import { AuthenticationError } from '@/services/authentication';
 
+import { DEV_SERVER_PORT } from '../addresses';
 import { createFakeBillingService, type BillingOutcome } from '../fakes/billing';
 import { getAuthEmulatorUrl, getEmulatorSettings } from './addresses';
 
-const DEV_SERVER_PORT = 8090;
 const BILLING_LATENCY_MS = 300;
 
 export interface EmulatorServicesOptions {

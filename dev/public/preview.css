@@ -32,14 +32,16 @@ textarea {
 }
 
 html.keyboard {
-  --keyboard-height: 300px;
+  --keyboard-height: calc(300px - env(safe-area-inset-bottom));
 }
 
 html.keyboard::after {
   content: 'SYSTEM KEYBOARD';
   display: grid;
   place-items: center;
-  height: var(--keyboard-height);
+  position: absolute;
+  inset: auto 0 0;
+  height: 300px;
   background: #3a3631;
   color: #d8d0c2;
   font: 11px GeistMono-Medium;

@@ -11,7 +11,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { useAnnouncement } from './useAnnouncement';
 
-interface NoticeProps {
+export interface NoticeProps {
   title: string;
   message: string;
   tone?: 'error' | 'info';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './AppText';
+import { Stack } from './Stack';
 
 interface ScreenTitleProps {
   title: string;
@@ -12,11 +12,11 @@ interface ScreenTitleProps {
 
 export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactElement {
   return (
-    <View>
+    <Stack gap="xs">
       <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {title}
       </AppText>
       {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
-    </View>
+    </Stack>
   );
 }

@@ -28,7 +28,9 @@ const MIGRATIONS: string[][] = [
       updated_at TEXT NOT NULL,
       closing_line TEXT NOT NULL
     ) STRICT`,
-    'CREATE INDEX endings_by_shelf_order ON endings (finished_on, saved_at, id)',
+    // Covers the shelf's query, which therefore reads no page that holds closing lines.
+    `CREATE INDEX endings_by_shelf_order
+      ON endings (finished_on, saved_at, id, title, author, cover_id, book_key)`,
     'CREATE INDEX endings_by_isbn ON endings (isbn)',
     'CREATE INDEX endings_by_ol_work_key ON endings (ol_work_key)',
     'CREATE INDEX endings_by_book_key ON endings (book_key)',

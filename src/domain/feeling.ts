@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { collapseWhitespace, foldCase, isBlank } from '@/lib/text';
+import {
+  collapseWhitespace,
+  foldCase,
+  isBlank,
+  normalizeApostrophes,
+  removeInvisibleMarks,
+} from '@/lib/text';
 
 import { createSingleLineSchema } from './textField';
 
@@ -42,7 +48,8 @@ export const PRESET_FEELINGS: Feeling[] = PRESET_LABELS.map((label, index) => ({
 
 /** Returns a key that is equal for labels that are duplicates. The database stores it. */
 export function getFeelingKey(label: string): string {
-  return foldCase(collapseWhitespace(label).normalize('NFD')).normalize('NFC');
+  const plainLabel = collapseWhitespace(normalizeApostrophes(removeInvisibleMarks(label)));
+  return foldCase(plainLabel.normalize('NFD')).normalize('NFC');
 }
 
 export function findFeelingByLabel(feelings: Feeling[], label: string): Feeling | undefined {

@@ -7,14 +7,22 @@ const APOSTROPHES_AND_FORMAT_CHARACTERS = /['’ʼ\p{Cf}]/gu;
 const PUNCTUATION = /\p{P}/gu;
 
 /** Letters that have no Unicode decomposition. */
-const BASE_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ð: 'd', æ: 'ae', œ: 'oe' };
+const BASE_LETTERS: Record<string, string> = {
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  æ: 'ae',
+  œ: 'oe',
+};
 
 /** Reduces `text` to lower-case words without accents or punctuation. */
 export function normalizeSearchText(text: string): string {
   return collapseWhitespace(
     foldCase(text.normalize('NFKD'))
       .replace(DIACRITICS, '')
-      .replace(/[łøđðæœ]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+      .replace(/[ıłøđðæœ]/g, (letter) => BASE_LETTERS[letter] ?? letter)
       .replace(APOSTROPHES_AND_FORMAT_CHARACTERS, '')
       .replace(PUNCTUATION, ' ')
       .normalize('NFC'),

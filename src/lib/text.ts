@@ -6,14 +6,30 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** True when `text` has only whitespace and zero-width format characters. */
-export function isBlank(text: string): boolean {
-  return !/[^\s\u00ad\u200b-\u200f\u2060]/.test(text);
+/** Removes soft hyphens, zero-width spaces and direction marks. The joiners affect spelling and stay. */
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
 }
 
-/** Full case folding: the round trip through upper case also equates ß with ss and ς with σ. */
+/** Reverts the curly apostrophes that a phone's keyboard substitutes. */
+export function normalizeApostrophes(text: string): string {
+  return text.replace(/[‘’]/g, "'");
+}
+
+/** True when `text` has only whitespace and format characters. */
+export function isBlank(text: string): boolean {
+  return !/[^\s\p{Cf}]/u.test(text);
+}
+
+/**
+ * Unicode case folding. The round trip through upper case equates ß with ss; it skips the Turkish
+ * dotless ı, which is a different letter from i.
+ */
 export function foldCase(text: string): string {
-  return text.toLowerCase().toUpperCase().toLowerCase().replaceAll('ς', 'σ');
+  return text
+    .toLowerCase()
+    .replace(/[^ı]+/g, (part) => part.toUpperCase().toLowerCase())
+    .replaceAll('ς', 'σ');
 }
 
 /** Formats `count` with a regular English noun: "1 ending", "5,000 endings". */

@@ -21,7 +21,7 @@ export type RootParamList = {
   ManageFeelings: undefined;
   Backup: undefined;
   Privacy: undefined;
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   Account: undefined;
   Premium: undefined;
   Export: undefined;

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user-round';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
 import { ActionRow, InfoRow } from '@/components/Row';
@@ -15,14 +15,14 @@ import { useSheet } from '@/components/sheet/useSheet';
 import { showToast } from '@/components/Toast';
 import { AuthenticationErrorNotice } from '@/features/account/AuthenticationErrorNotice';
 import type { RootScreenProps } from '@/navigation/types';
+import { AuthenticationError } from '@/services/authentication';
 import { useServices } from '@/services/servicesContext';
-import { SIGNED_OUT_STATE, useAccountStore } from '@/state/accountState';
+import { SIGNED_OUT_STATE, useAccountState, useAccountStore } from '@/state/accountState';
 
 export function AccountScreen({ navigation }: RootScreenProps<'Account'>): ReactElement {
   const { authentication } = useServices();
   const accountStore = useAccountStore();
-  // Read once, so that the address stays visible while the screen closes after sign-out.
-  const [email] = useState(accountStore.getState().account?.email);
+  const email = useAccountState().account?.email ?? '';
   const sheet = useSheet();
 
   function endSession(message: string): void {
@@ -39,6 +39,15 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
     mutationFn: authentication.deleteAccount,
     onSuccess: () => endSession('Account deleted'),
   });
+  const needsSignIn =
+    deletion.error instanceof AuthenticationError && deletion.error.code === 'sign-in-required';
+
+  function signInAgain(): void {
+    sheet.close(() => {
+      deletion.reset();
+      navigation.navigate('SignIn', { email });
+    });
+  }
 
   return (
     <Screen>
@@ -70,9 +79,10 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
       <Sheet controller={sheet} title="Delete your account?">
         <Confirmation
           message="Your email address and Premium record are erased from our server. This doesn't stop payments: cancel any subscription in your app store first."
-          confirmLabel="Delete my account"
+          confirmLabel={needsSignIn ? 'Sign in again' : 'Delete my account'}
+          confirmVariant={needsSignIn ? 'primary' : 'danger'}
           isBusy={deletion.isPending}
-          onConfirm={deletion.mutate}
+          onConfirm={needsSignIn ? signInAgain : deletion.mutate}
           onCancel={sheet.close}
         >
           <AuthenticationErrorNotice error={deletion.error} />

@@ -13,8 +13,8 @@ import { describeQuery } from '@/features/lookup/lookupQueries';
 import { ManualEntryForm } from '@/features/lookup/ManualEntryForm';
 import { MatchList } from '@/features/lookup/MatchList';
 import { MatchListSkeleton } from '@/features/lookup/MatchListSkeleton';
-import { useBookLookup } from '@/features/lookup/useBookLookup';
 import { TypeTitleButton } from '@/features/lookup/TypeTitleButton';
+import { useBookLookup } from '@/features/lookup/useBookLookup';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ConfirmBookScreen({

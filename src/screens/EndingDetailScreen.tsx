@@ -26,7 +26,7 @@ export function EndingDetailScreen({
 
   return (
     <Screen
-      backdrop={<DetailBackdrop title={ending.book.title} />}
+      backdrop={<DetailBackdrop book={ending.book} />}
       header={
         <HeaderBar>
           <IconButton

@@ -19,9 +19,9 @@ const STEP_COMPONENTS: Record<SignInStep['name'], ComponentType<SignInStepProps>
   'reset-sent': ResetSentStep,
 };
 
-export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactElement {
   const accountStore = useAccountStore();
-  const [step, setStep] = useState<SignInStep>({ name: 'email', email: '' });
+  const [step, setStep] = useState<SignInStep>({ name: 'email', email: route.params?.email ?? '' });
   const Step = STEP_COMPONENTS[step.name];
 
   async function signIn(request: () => Promise<Account>): Promise<void> {

@@ -28,9 +28,9 @@ export interface CameraDevice {
   hasTorch: boolean;
 }
 
-/** Both views fill their parent. */
+/** Both views fill their parent, and may suspend on their first render. */
 export interface Camera extends PermissionSource {
-  getBackDevice: () => CameraDevice | null;
+  getBackDevice: () => Promise<CameraDevice | null>;
   BarcodeView: ComponentType<BarcodeViewProps>;
   PhotoView: ComponentType<PhotoViewProps>;
 }

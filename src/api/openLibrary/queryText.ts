@@ -1,15 +1,17 @@
-import { collapseWhitespace, foldCase } from '@/lib/text';
+import {
+  collapseWhitespace,
+  foldCase,
+  normalizeApostrophes,
+  removeInvisibleMarks,
+} from '@/lib/text';
 
-// Format characters, except the joiners U+200C and U+200D, which are part of some spellings.
-const INVISIBLE_MARK_PATTERN = /(?!\u200c|\u200d)\p{Cf}/gu;
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['.][\p{L}\p{M}\p{N}]+)*/gu;
 const LEADING_ARTICLE_PATTERN = /^(?:the|an?) /;
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 
 /** Removes what a keyboard or a paste adds: curly apostrophes, invisible marks, extra spaces. */
 export function normalizeQueryText(text: string): string {
-  const visibleText = text.normalize('NFC').replace(INVISIBLE_MARK_PATTERN, '');
-  return collapseWhitespace(visibleText.replace(/[‘’]/g, "'"));
+  return collapseWhitespace(normalizeApostrophes(removeInvisibleMarks(text.normalize('NFC'))));
 }
 
 function listWords(text: string): string[] {

@@ -26,8 +26,8 @@ const NOTICES: Record<AuthenticationErrorCode, { title: string; message: string 
   'weak-password': { title: 'That password is too easy to guess', message: 'Choose a longer one.' },
   'rate-limited': { title: 'Too many attempts', message: 'Wait a while, then try again.' },
   'sign-in-required': {
-    title: 'Sign in again first',
-    message: "To confirm that it's you, sign out and back in, then try again.",
+    title: "Confirm that it's you",
+    message: 'This needs a recent sign-in.',
   },
   refused: { title: "That didn't work", message: 'The request was refused. Try again later.' },
 };

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, Suspense, useState } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 
 import { HeaderBar } from '@/components/HeaderBar';
@@ -56,12 +56,14 @@ export function CameraScreen({
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={styles.screen}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          {access.status === 'granted' &&
-            renderCamera({
-              isActive,
-              isTorchOn: isActive && isTorchOn,
-              onError: () => setHasSessionFailed(true),
-            })}
+          <Suspense>
+            {access.status === 'granted' &&
+              renderCamera({
+                isActive,
+                isTorchOn: isActive && isTorchOn,
+                onError: () => setHasSessionFailed(true),
+              })}
+          </Suspense>
         </View>
         <View style={styles.overlay}>
           <HeaderBar title={title} backLabel="Close">

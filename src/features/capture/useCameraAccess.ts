@@ -16,7 +16,7 @@ export function useCameraAccess(): { access: CameraAccess; recheckAccess: () => 
       const hasPrompted = client.getQueryData(queryKey) !== undefined;
       const permission = await (hasPrompted ? camera.getPermission() : camera.requestPermission());
       if (permission === 'denied') return { status: 'denied' };
-      const device = camera.getBackDevice();
+      const device = await camera.getBackDevice();
       return device ? { status: 'granted', device } : { status: 'missing' };
     },
     gcTime: 0,

@@ -1,7 +1,7 @@
 import { hashText } from '@/lib/hash';
 
-const MIN_SPINE_WIDTH = 33;
-const WIDTH_STEP_COUNT = 9;
+const MIN_SPINE_WIDTH = 32;
+const WIDTH_STEP_COUNT = 7;
 const HEIGHT_STEP_COUNT = 29;
 
 export const MAX_SPINE_HEIGHT = 168;

@@ -2,6 +2,7 @@ import { truncateText } from '@/lib/text';
 
 const FULL_WIDTH_CHARACTER = /[\u2e80-\u9fff\uac00-\ud7af\uff00-\uff60]/;
 const WIDE_LETTER = /[\p{Lu}mw]/u;
+const BASIC_LATIN_LETTER = /[a-z]/;
 const NARROW_CHARACTER = /[iIjlft .,:;'’-]/;
 const VERTICAL_FORMS: Record<string, string> = { ー: '｜', '…': '︙' };
 
@@ -16,7 +17,8 @@ export function isFullWidthText(text: string): boolean {
 function estimateCharacterEms(character: string): number {
   if (FULL_WIDTH_CHARACTER.test(character)) return 1;
   if (NARROW_CHARACTER.test(character)) return 0.36;
-  return WIDE_LETTER.test(character) ? 0.88 : 0.6;
+  if (WIDE_LETTER.test(character)) return 0.88;
+  return BASIC_LATIN_LETTER.test(character) ? 0.6 : 0.68;
 }
 
 /** Estimates the width of `text` in Literata SemiBold, erring on the wide side. */

@@ -71,7 +71,7 @@ export function ExportView({ endingCount }: { endingCount: number }): ReactEleme
     <Screen footer={footer}>
       <ScreenTitle
         title={BOOK_TITLE}
-        subtitle={`${pageCountText}: a title page, then ${formatCount(endingCount, 'ending')}, newest first.`}
+        subtitle={`${pageCountText}: a title page and ${formatCount(endingCount, 'ending')}`}
       />
       <BookPreview paperSize={paperSize} arrangement="side-by-side" />
       <PaperSizePicker

@@ -12,10 +12,7 @@ import { deleteCustomFeeling, type FeelingWithCount } from '@/database/feelings'
 import { useJournalMutation, useJournalQuery } from '@/database/journalHooks';
 import { BookCover } from '@/features/covers/BookCover';
 import { formatCount } from '@/lib/text';
-import { useSettingsStore } from '@/state/settings';
 import { sizes } from '@/theme/metrics';
-
-import { clearFeelingFilter } from './clearFeelingFilter';
 
 const MAX_LISTED_BOOK_COUNT = 50;
 
@@ -31,14 +28,10 @@ export function DeleteFeelingPrompt({
   onDone,
   onEditEnding,
 }: DeleteFeelingPromptProps): ReactElement | null {
-  const settingsStore = useSettingsStore();
   const blockersQuery = useJournalQuery(['feeling-blockers', feeling.id], (database) =>
     listEndingsWithOnlyFeeling(database, feeling.id),
   );
-  const deletion = useJournalMutation(async (database) => {
-    await deleteCustomFeeling(database, feeling.id);
-    clearFeelingFilter(settingsStore, feeling.id);
-  });
+  const deletion = useJournalMutation((database) => deleteCustomFeeling(database, feeling.id));
 
   if (blockersQuery.isPending) return null;
   if (blockersQuery.isError) return <LoadErrorView onRetry={blockersQuery.refetch} />;

@@ -11,9 +11,7 @@ import { WriteErrorNotice } from '@/components/WriteErrorNotice';
 import { renameFeeling, setPresetHidden } from '@/database/feelings';
 import { useJournalMutation } from '@/database/journalHooks';
 import { type Feeling, findFeelingByLabel } from '@/domain/feeling';
-import { useSettingsStore } from '@/state/settings';
 
-import { clearFeelingFilter } from './clearFeelingFilter';
 import { FeelingLabelForm } from './FeelingLabelForm';
 
 interface EditFeelingFormProps {
@@ -30,14 +28,12 @@ export function EditFeelingForm({
   onRequestDelete,
 }: EditFeelingFormProps): ReactElement {
   const { id, isHidden } = feeling;
-  const settingsStore = useSettingsStore();
   const renaming = useJournalMutation((database, label: string) =>
     renameFeeling(database, { id, label }),
   );
-  const visibilityChange = useJournalMutation(async (database) => {
-    await setPresetHidden(database, { id, isHidden: !isHidden });
-    clearFeelingFilter(settingsStore, id);
-  });
+  const visibilityChange = useJournalMutation((database) =>
+    setPresetHidden(database, { id, isHidden: !isHidden }),
+  );
 
   function getConflictMessage(label: string): string | undefined {
     const duplicate = findFeelingByLabel(feelings, label);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ColorDot } from '@/components/ColorDot';
-import { spacing } from '@/theme/metrics';
 import { getFeelingColor } from '@/theme/feelingColors';
+import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 
 export function FeelingDots({ feelingIds }: { feelingIds: string[] }): ReactElement {

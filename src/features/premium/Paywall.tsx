@@ -13,11 +13,10 @@ import { hasBillingErrorCode } from '@/services/billing';
 import { useServices } from '@/services/servicesContext';
 import { useAccountState } from '@/state/accountState';
 
-import { CheckoutNotice, type CheckoutRequest } from './CheckoutNotice';
 import { RENEWAL_TERMS } from './entitlementText';
-import { ExpiredNotice } from './ExpiredNotice';
 import { PlanList } from './PlanList';
 import { PremiumHero } from './PremiumHero';
+import { type CheckoutRequest, getCheckoutNotice, getEntitlementNotice } from './premiumNotices';
 import { useEntitlementMutation } from './useEntitlement';
 
 interface PaywallProps {
@@ -34,6 +33,7 @@ export function Paywall({ entitlement, entitlementCheck }: PaywallProps): ReactE
   const checkout = useEntitlementMutation((request: CheckoutRequest) =>
     request === 'restore' ? billing.restore() : billing.purchase(request),
   );
+  const isStoreUnavailable = hasBillingErrorCode(plansQuery.error, 'store-unavailable');
   const isRestoring = checkout.isPending && checkout.variables === 'restore';
   const isPurchasing = checkout.isPending && !isRestoring;
 
@@ -48,41 +48,40 @@ export function Paywall({ entitlement, entitlementCheck }: PaywallProps): ReactE
   }
 
   const footer = (
-    <>
-      <CheckoutNotice checkout={checkout} />
-      <View>
-        {!plansQuery.isError && (
-          <Button
-            label="Subscribe"
-            // Until the first check ends, the account may turn out to be subscribed already.
-            isDisabled={plansQuery.isPending || entitlementCheck.isLoading || isRestoring}
-            isBusy={isPurchasing}
-            onPress={() => startCheckout(planId)}
-          />
-        )}
-        {plansQuery.isError && !hasBillingErrorCode(plansQuery.error, 'store-unavailable') && (
-          <Button label="Retry" onPress={retryRequests} />
-        )}
+    <View>
+      {!plansQuery.isError && (
         <Button
-          variant="text"
-          label="Restore purchases"
-          isDisabled={isPurchasing}
-          isBusy={isRestoring}
-          onPress={() => startCheckout('restore')}
+          label="Subscribe"
+          // Until the first check ends, the account may turn out to be subscribed already.
+          isDisabled={plansQuery.isPending || entitlementCheck.isLoading || isRestoring}
+          isBusy={isPurchasing}
+          onPress={() => startCheckout(planId)}
         />
-        {!plansQuery.isError && (
-          <AppText variant="small" color="textSecondary" isCentered>
-            {RENEWAL_TERMS[planId]}
-          </AppText>
-        )}
-      </View>
-    </>
+      )}
+      {plansQuery.isError && !isStoreUnavailable && (
+        <Button label="Retry" onPress={retryRequests} />
+      )}
+      <Button
+        variant={isStoreUnavailable ? 'primary' : 'text'}
+        label="Restore purchases"
+        isDisabled={isPurchasing}
+        isBusy={isRestoring}
+        onPress={() => startCheckout('restore')}
+      />
+      {!plansQuery.isError && (
+        <AppText variant="small" color="textSecondary" isCentered>
+          {RENEWAL_TERMS[planId]}
+        </AppText>
+      )}
+    </View>
   );
 
   return (
     <Screen header={<HeaderBar title="Premium" backLabel="Close" />} footer={footer}>
-      <PremiumHero title="Your shelf, as a book" />
-      {entitlement.status === 'expired' && <ExpiredNotice entitlement={entitlement} />}
+      <PremiumHero
+        title="Your shelf, as a book"
+        notice={getCheckoutNotice(checkout) ?? getEntitlementNotice(entitlement)}
+      />
       <PlanList
         plansQuery={plansQuery}
         selectedPlanId={planId}

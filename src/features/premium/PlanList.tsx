@@ -7,11 +7,11 @@ import { Notice } from '@/components/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { type Plan, PLAN_MONTH_COUNTS, type PlanId, planIdSchema } from '@/domain/entitlement';
-import { hasBillingErrorCode } from '@/services/billing';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 
 import { PlanOption } from './PlanOption';
+import { getBillingErrorNotice } from './premiumNotices';
 
 interface PlanListProps {
   plansQuery: UseQueryResult<Plan[]>;
@@ -41,17 +41,7 @@ export function PlanList({
     );
   }
 
-  if (plansQuery.isError) {
-    return hasBillingErrorCode(plansQuery.error, 'store-unavailable') ? (
-      <Notice
-        tone="info"
-        title="The store isn't available"
-        message="Premium can't be bought in this version. If you already subscribe, restore your purchases."
-      />
-    ) : (
-      <Notice title="Can't reach the store" message="Check your connection and try again." />
-    );
-  }
+  if (plansQuery.isError) return <Notice {...getBillingErrorNotice(plansQuery.error)} />;
 
   const plans = [...plansQuery.data].sort(
     (a, b) => PLAN_MONTH_COUNTS[b.id] - PLAN_MONTH_COUNTS[a.id],

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { HeaderBar } from '@/components/HeaderBar';
-import { Notice } from '@/components/Notice';
 import { InfoRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
@@ -15,6 +14,7 @@ import type { RootNavigation } from '@/navigation/types';
 
 import { PLAN_NAMES, STATUS_NAMES } from './entitlementText';
 import { PremiumHero } from './PremiumHero';
+import { getEntitlementNotice } from './premiumNotices';
 
 const TITLE = 'Premium is yours';
 
@@ -34,14 +34,7 @@ export function SubscriptionView({ entitlement }: { entitlement: Entitlement }):
         />
       }
     >
-      <PremiumHero title={TITLE} />
-      {status === 'grace' && (
-        <Notice
-          tone="info"
-          title="Your last payment didn't go through"
-          message="Premium keeps working for now. Update your payment method in your app store to keep it."
-        />
-      )}
+      <PremiumHero title={TITLE} notice={getEntitlementNotice(entitlement)} />
       <RowGroup footnote="Change or cancel it in your app store's subscription settings.">
         <InfoRow label="Status" value={STATUS_NAMES[status]} />
         {plan !== null && <InfoRow label="Plan" value={PLAN_NAMES[plan]} />}

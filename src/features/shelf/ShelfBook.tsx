@@ -11,7 +11,6 @@ import { MAX_SPINE_HEIGHT } from '@/features/covers/spineSize';
 import { getFeelingColor } from '@/theme/feelingColors';
 import { layout } from '@/theme/layout';
 import { motion } from '@/theme/metrics';
-import { useTheme } from '@/theme/theme';
 
 import { describeEnding } from './describeEnding';
 import { SavedBookHighlight } from './SavedBookHighlight';
@@ -32,7 +31,6 @@ export function ShelfBook({
   isHighlighted,
   onPress,
 }: ShelfBookProps): ReactElement {
-  const { colorScheme } = useTheme();
   const pressedStyle = useReducedMotion() ? layout.pressed : styles.pressed;
   const isCover = shelfLayout.view === 'covers';
   const [firstFeelingId] = ending.feelingIds;
@@ -41,7 +39,7 @@ export function ShelfBook({
   ) : (
     <GeneratedSpine
       title={ending.title}
-      bandColor={firstFeelingId && getFeelingColor(firstFeelingId, colorScheme)}
+      bandColor={firstFeelingId && getFeelingColor(firstFeelingId, 'dark')}
     />
   );
 

@@ -10,9 +10,9 @@ import { sizes, spacing } from '@/theme/metrics';
 
 import { DraftCards } from './DraftCards';
 import type { ShelfFilter } from './filterEndings';
-import { HEADER_COLLAPSE_DISTANCE } from './useHeaderCollapse';
 import { ShelfRow } from './ShelfRow';
 import { buildShelfRows, findEndingRowIndex, getShelfLayout, type ShelfListRow } from './shelfRows';
+import { HEADER_COLLAPSE_DISTANCE } from './useHeaderCollapse';
 import { YearHeading } from './YearHeading';
 
 interface ShelfListProps {

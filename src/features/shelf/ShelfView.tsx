@@ -29,6 +29,7 @@ export function ShelfView({
   const scrollOffset = useSharedValue(0);
   const { filter, visibleEndings, searchText, setSearchText, setFeelingId } = useShelfFilter(
     endings,
+    feelings,
     savedEndingId,
   );
 

@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { EndingSummary } from '@/domain/ending';
+import type { Feeling } from '@/domain/feeling';
 import { useSetting, useSettingsStore } from '@/state/settings';
 
 import { filterEndings, type ShelfFilter } from './filterEndings';
@@ -17,6 +18,7 @@ export interface ShelfFilterState {
 /** Applies the feeling filter and the search, and clears whichever hides `savedEndingId`. */
 export function useShelfFilter(
   endings: EndingSummary[],
+  feelings: Feeling[],
   savedEndingId: string | undefined,
 ): ShelfFilterState {
   const settingsStore = useSettingsStore();
@@ -29,19 +31,32 @@ export function useShelfFilter(
   );
   const visibleEndings = useMemo(() => filterEndings(endings, filter), [endings, filter]);
 
-  function setFeelingId(activeFilterFeelingId: string | null): void {
-    settingsStore.setState({ activeFilterFeelingId });
-  }
-
-  const revealEnding = useEffectEvent((ending: EndingSummary) => {
-    if (filterEndings([ending], { ...filter, searchText: '' }).length === 0) setFeelingId(null);
-    if (filterEndings([ending], { ...filter, feelingId: null }).length === 0) setSearchText(null);
-  });
-
   const savedEnding = savedEndingId ? endings.find(({ id }) => id === savedEndingId) : undefined;
+
+  const setFeelingId = useCallback(
+    (activeFilterFeelingId: string | null) => settingsStore.setState({ activeFilterFeelingId }),
+    [settingsStore],
+  );
+
+  // The filter is cleared when its feeling is hidden or deleted.
+  const hasFilterChip =
+    feelingId === null || feelings.some(({ id, isHidden }) => id === feelingId && !isHidden);
   useEffect(() => {
-    if (savedEnding) revealEnding(savedEnding);
-  }, [savedEnding]);
+    if (!hasFilterChip) setFeelingId(null);
+  }, [hasFilterChip, setFeelingId]);
+
+  useEffect(() => {
+    const { activeFilterFeelingId } = settingsStore.getState();
+    if (!savedEnding || activeFilterFeelingId === null) return;
+    if (!savedEnding.feelingIds.includes(activeFilterFeelingId)) setFeelingId(null);
+  }, [savedEnding, settingsStore, setFeelingId]);
+
+  const [revealedEndingId, setRevealedEndingId] = useState<string>();
+  if (savedEnding && savedEnding.id !== revealedEndingId) {
+    setRevealedEndingId(savedEnding.id);
+    if (filterEndings([savedEnding], { ...filter, feelingId: null }).length === 0)
+      setSearchText(null);
+  }
 
   return { filter, visibleEndings, searchText, setSearchText, setFeelingId };
 }

@@ -59,7 +59,10 @@ export function EndingDetailView({ ending, feelings }: EndingDetailViewProps): R
       <AppText
         selectable
         variant={variant}
-        style={[getDirectionStyle(closingLine), isCentered && styles.centeredText]}
+        style={[
+          getDirectionStyle(closingLine),
+          isCentered ? styles.centeredText : styles.centeredBlock,
+        ]}
       >
         {closingLine}
       </AppText>
@@ -83,6 +86,7 @@ const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
   fullWidth: { width: '100%' },
   rule: { width: sizes.touchTarget },
+  centeredBlock: { alignSelf: 'center', maxWidth: '100%' },
   centeredText: { textAlign: 'center', paddingHorizontal: spacing.md },
   feelings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

@@ -5,17 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ThemedTextInput } from '@/components/ThemedTextInput';
-import { MAX_CLOSING_LINE_LENGTH, normalizeClosingLine } from '@/domain/ending';
 import type { PageText } from '@/domain/lookupQuery';
-import { countCodePoints } from '@/lib/text';
-import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 import { typography } from '@/theme/typography';
 
 import { getDirectionStyle } from '../directionStyle';
 import { updateDraft, useEditorState, useEditorStore } from './editorStore';
 
-const COUNTER_THRESHOLD = 1800;
 const MIN_LINE_COUNT = 3;
 
 /** Returns the other recognized text. After an edit there is none, so no typed word is replaced. */
@@ -31,25 +27,14 @@ function getAlternative(text: string, pageText?: PageText): { label: string; tex
 export function ClosingLineInput({ pageText }: { pageText: PageText | undefined }): ReactElement {
   const store = useEditorStore();
   const text = useEditorState(({ draft }) => draft.closingLine);
-  const length = countCodePoints(normalizeClosingLine(text));
   const alternative = getAlternative(text, pageText);
   const setText = (closingLine: string): void => updateDraft(store, { closingLine });
 
   return (
     <View style={styles.container}>
-      <View style={layout.spread}>
-        <AppText aria-hidden variant="caption" color="textSecondary">
-          Closing line
-        </AppText>
-        {length >= COUNTER_THRESHOLD && (
-          <AppText
-            variant="caption"
-            color={length > MAX_CLOSING_LINE_LENGTH ? 'danger' : 'textSecondary'}
-          >
-            {length.toLocaleString('en')} of {MAX_CLOSING_LINE_LENGTH.toLocaleString('en')}
-          </AppText>
-        )}
-      </View>
+      <AppText aria-hidden variant="caption" color="textSecondary">
+        Closing line
+      </AppText>
       {alternative && (
         <View style={styles.alternative}>
           <Button

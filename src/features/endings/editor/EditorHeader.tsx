@@ -11,6 +11,7 @@ import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 
 import { useEditorState, useEditorStore } from './editorStore';
+import { LengthCounter } from './LengthCounter';
 import { getSaveRequirement } from './saveRules';
 import { useSaveEnding } from './useSaveEnding';
 
@@ -31,6 +32,7 @@ export function EditorHeader(): ReactElement {
           onPress={save}
         />
       </HeaderBar>
+      <LengthCounter />
       {(hasFailed || hasAutosaveFailed) && (
         <View style={[layout.contentColumn, styles.notice]}>
           {hasFailed ? (

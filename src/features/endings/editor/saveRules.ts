@@ -8,8 +8,12 @@ import { countCodePoints, isBlank } from '@/lib/text';
 
 import type { EditorState } from './editorStore';
 
-export function isOverLengthLimit({ closingLine }: Draft): boolean {
-  return countCodePoints(normalizeClosingLine(closingLine)) > MAX_CLOSING_LINE_LENGTH;
+export function getClosingLineLength({ closingLine }: Draft): number {
+  return countCodePoints(normalizeClosingLine(closingLine));
+}
+
+export function isOverLengthLimit(draft: Draft): boolean {
+  return getClosingLineLength(draft) > MAX_CLOSING_LINE_LENGTH;
 }
 
 /** Returns what the reader must do before `draft` can be saved, or null. */

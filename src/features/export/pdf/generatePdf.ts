@@ -1,10 +1,11 @@
 import type { PdfFonts } from '@/services/pdfFonts';
 
 import type { PaperSize } from '../paperSize';
+import { BOOK_TITLE } from '../titlePageText';
 import { ByteQueue } from './byteQueue';
 import { addEndingPage } from './endingPage';
 import type { PdfEntry } from './pdfEntry';
-import { addTitlePage, BOOK_TITLE } from './titlePage';
+import { addTitlePage } from './titlePage';
 import { createTypesetter } from './typesetter';
 
 /** Writing a chunk costs a native call, so only the last one is smaller than this. */

@@ -1,14 +1,11 @@
-import { getYear } from '@/lib/dates';
-import { formatCount } from '@/lib/text';
 import { PRINT_TEXT_STYLES } from '@/theme/print';
 
+import { BOOK_TITLE, formatSubtitle, formatYearRange } from '../titlePageText';
 import { type Block, createSpacer, scaleStyle, stackBlocks, type TextStyle } from './block';
 import { createLeafBlock } from './leafBlock';
 import { getTextCenterX } from './pageGeometry';
 import type { PdfEntry } from './pdfEntry';
 import type { Typesetter } from './typesetter';
-
-export const BOOK_TITLE = 'Book of Endings';
 
 // Points on A5.
 const LEAF_SIZE = 28;
@@ -27,13 +24,12 @@ export function addTitlePage(typesetter: Typesetter, entries: readonly PdfEntry[
     return layOutText(text, scaleStyle(style, scale), textWidth);
   }
 
-  const subtitle = `The last lines of ${formatCount(entries.length, 'book')}`;
   const heading = stackBlocks([
     createLeafBlock(pdf, LEAF_SIZE * scale),
     createSpacer(LEAF_GAP * scale),
     layOutLine(BOOK_TITLE, PRINT_TEXT_STYLES.heading),
     createSpacer(SUBTITLE_GAP * scale),
-    layOutLine(subtitle, PRINT_TEXT_STYLES.subtitle),
+    layOutLine(formatSubtitle(entries.length), PRINT_TEXT_STYLES.subtitle),
   ]);
   const yearRange = layOutLine(formatYearRange(entries), PRINT_TEXT_STYLES.yearRange);
 
@@ -41,9 +37,4 @@ export function addTitlePage(typesetter: Typesetter, entries: readonly PdfEntry[
   pdf.addPage();
   heading.draw(centerX, height * HEADING_TOP_RATIO);
   yearRange.draw(centerX, height * YEAR_RANGE_TOP_RATIO);
-}
-
-function formatYearRange(entries: readonly PdfEntry[]): string {
-  const years = [...new Set(entries.map((entry) => getYear(entry.finishedOn)))].sort();
-  return years.length > 1 ? `${years[0]} – ${years.at(-1)}` : years.join('');
 }

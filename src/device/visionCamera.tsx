@@ -92,9 +92,9 @@ function PhotoView({ ref, ...viewProps }: PhotoViewProps): ReactElement | null {
   );
 }
 
-function getBackDevice(): CameraDevice | null {
+function getBackDevice(): Promise<CameraDevice | null> {
   const device = getCameraDevice(VisionCamera.getAvailableCameraDevices(), 'back', DEVICE_FILTER);
-  return device ? { hasTorch: device.hasTorch } : null;
+  return Promise.resolve(device ? { hasTorch: device.hasTorch } : null);
 }
 
 function getPermission(): Promise<PermissionStatus> {
@@ -106,12 +106,7 @@ function requestPermission(): Promise<PermissionStatus> {
   return VisionCamera.requestCameraPermission();
 }
 
-/**
- * react-native-vision-camera lists the cameras once, when its module is evaluated. On Android the
- * list is empty if that happens at launch, before CameraX is ready. Metro's `inlineRequires` option
- * defers the evaluation, provided that this file uses the library only inside functions.
- */
-export const camera: Camera = {
+export const visionCamera: Camera = {
   getPermission,
   requestPermission,
   getBackDevice,
