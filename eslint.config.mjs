@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 /** Directories of src/, top layer first. A layer imports only from itself and the layers below. */
@@ -62,7 +63,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    languageOptions: { sourceType: 'commonjs', globals: globals.node },
   },
   {
     files: ['index.ts', '{src,dev,scripts,benchmarks,functions}/**/*.{ts,tsx}'],

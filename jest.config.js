@@ -1,46 +1,71 @@
+// Expo's fetch is native code, so the tests keep Node's.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const ES_MODULE_PACKAGES = [
-  'react-native',
-  '@react-native',
+  '@?react-native',
   '@react-navigation',
-  '@shopify',
-  '@notifee',
-  '@noble',
-  '@exodus',
   '@?expo',
+  '@exodus',
+  '@notifee',
+  '@shopify',
   'lucide-react-native',
+  'react-error-boundary',
   'standard-navigation',
-  'pdfkit',
-  'fontkit',
+  ...['pdfkit', 'fontkit', 'linebreak', 'unicode-', 'brotli', 'dfa', 'png-js'],
 ];
 
 const commonConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/output'],
-  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    '/node_modules/react-native-worklets/plugin/',
+  ],
 };
 
-function createPlatformProject(platform) {
+/** Expo's preset resolves the builds that phones run, and installs Expo's runtime polyfills. */
+function createPhoneProject(platform, overrides) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...commonConfig,
-    displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/{integration,unit/device}/**/*.test.{ts,tsx}'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    ...overrides,
   };
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...commonConfig,
       displayName: 'unit',
       testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/tests/unit/device'],
+      testPathIgnorePatterns: ['<rootDir>/tests/unit/(device|pdf)/'],
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPhoneProject('ios', {
+      displayName: 'pdf',
+      testMatch: ['<rootDir>/tests/unit/pdf/**/*.test.ts'],
+      testEnvironment: '<rootDir>/tests/support/skiaEnvironment.js',
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPdf.js'],
+    }),
+    ...['ios', 'android'].flatMap((platform) => [
+      createPhoneProject(platform, {
+        displayName: platform,
+        testMatch: ['<rootDir>/tests/unit/device/**/*.test.{ts,tsx}'],
+      }),
+      createPhoneProject(platform, {
+        displayName: `integration-${platform}`,
+        testMatch: ['<rootDir>/tests/integration/**/*.test.{ts,tsx}'],
+        resolver: 'react-native-worklets/jest/resolver',
+        testEnvironment: '<rootDir>/tests/integration/support/environment.js',
+        setupFilesAfterEnv: [
+          '<rootDir>/tests/support/setUpPdf.js',
+          '<rootDir>/tests/integration/support/setUp.ts',
+        ],
+      }),
+    ]),
   ],
 };

@@ -4,10 +4,6 @@ const commonConfig = {
   rootDir: path.resolve(__dirname, '../..'),
   roots: ['<rootDir>/tests/backend'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  // Jest runs CommonJS, so import() must become require().
-  transform: {
-    '\\.[jt]s$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
-  },
   transformIgnorePatterns: ['/node_modules/(?!expo/)'],
 };
 

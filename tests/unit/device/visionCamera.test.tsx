@@ -1,10 +1,11 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { existsSync } from 'node:fs';
-import { createRef } from 'react';
+import { createRef, Suspense } from 'react';
 import { NativeModules, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { camera } from '@/device/camera';
+import { visionCamera } from '@/device/visionCamera';
 import type { BarcodeViewProps, PhotoViewHandle } from '@/services/camera';
 
 import { setCameraDevices } from './support/visionCameraMock';
@@ -21,13 +22,13 @@ const PHOTO_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/photos`;
 
 function renderBarcodeView(overrides: Partial<BarcodeViewProps> = {}) {
   const handlers = { onError: jest.fn(), onCodesScanned: jest.fn() };
-  render(<camera.BarcodeView isActive isTorchOn={false} {...handlers} {...overrides} />);
+  render(<visionCamera.BarcodeView isActive isTorchOn={false} {...handlers} {...overrides} />);
   return handlers;
 }
 
 function renderPhotoView() {
   const ref = createRef<PhotoViewHandle>();
-  render(<camera.PhotoView ref={ref} isActive isTorchOn={false} onError={jest.fn()} />);
+  render(<visionCamera.PhotoView ref={ref} isActive isTorchOn={false} onError={jest.fn()} />);
   return ref;
 }
 
@@ -42,27 +43,27 @@ describe('permission', () => {
   ])('reads the status %s as %s', async (nativeStatus, expected) => {
     NativeModules.CameraView.getCameraPermissionStatus.mockReturnValue(nativeStatus);
 
-    expect(await camera.getPermission()).toBe(expected);
+    expect(await visionCamera.getPermission()).toBe(expected);
   });
 
   it.each(['granted', 'denied'])('returns the prompt result %s', async (result) => {
     NativeModules.CameraView.requestCameraPermission.mockResolvedValue(result);
 
-    expect(await camera.requestPermission()).toBe(result);
+    expect(await visionCamera.requestPermission()).toBe(result);
   });
 });
 
 describe('getBackDevice', () => {
-  it.each([true, false])('reports hasTorch=%s', (hasTorch) => {
+  it.each([true, false])('reports hasTorch=%s', async (hasTorch) => {
     setCameraDevices([{ hasTorch }]);
 
-    expect(camera.getBackDevice()).toEqual({ hasTorch });
+    expect(await visionCamera.getBackDevice()).toEqual({ hasTorch });
   });
 
-  it('returns null when there is only a front camera', () => {
+  it('returns null when there is only a front camera', async () => {
     setCameraDevices([{ position: 'front' }]);
 
-    expect(camera.getBackDevice()).toBeNull();
+    expect(await visionCamera.getBackDevice()).toBeNull();
   });
 });
 
@@ -168,5 +169,23 @@ describe('PhotoView', () => {
     const ref = renderPhotoView();
 
     await expect(ref.current?.takePhoto()).rejects.toThrow('requires a mounted back camera');
+  });
+});
+
+describe('lazily loaded camera', () => {
+  it('delegates getBackDevice', async () => {
+    expect(await camera.getBackDevice()).toEqual(await visionCamera.getBackDevice());
+  });
+
+  it('attaches the ref of PhotoView once it has loaded', async () => {
+    const ref = createRef<PhotoViewHandle>();
+
+    await renderAsync(
+      <Suspense>
+        <camera.PhotoView ref={ref} isActive isTorchOn={false} onError={jest.fn()} />
+      </Suspense>,
+    );
+
+    expect(ref.current).toEqual({ takePhoto: expect.any(Function) });
   });
 });

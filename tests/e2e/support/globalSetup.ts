@@ -1,0 +1,3 @@
+import { buildPreviewBundle } from '../../../dev/metro';
+
+export default buildPreviewBundle;
