@@ -31,6 +31,12 @@ textarea {
   field-sizing: content;
 }
 
+/* As on a phone, a covered screen keeps its layout, which the shelf's list measures. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 html.keyboard {
   --keyboard-height: calc(300px - env(safe-area-inset-bottom));
 }

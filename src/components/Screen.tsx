@@ -35,6 +35,8 @@ export function Screen({
       {backdrop}
       {header}
       <KeyboardAwareScrollView
+        // Lets a hardware keyboard scroll content that has no control.
+        focusable
         bottomOffset={footerHeight + spacing.xxl}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

@@ -36,10 +36,7 @@ export function ShelfScreen({ navigation, route }: RootScreenProps<'Shelf'>): Re
   if (endingsQuery.isPending || feelingsQuery.isPending) return null;
 
   return (
-    <View
-      style={layout.fill}
-      onLayout={({ nativeEvent }) => setWidth((previous) => nativeEvent.layout.width || previous)}
-    >
+    <View style={layout.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ShelfView
         endings={endingsQuery.data}
         feelings={feelingsQuery.data}
