@@ -4,7 +4,7 @@ import { createEndpointRouter } from './endpoints';
 
 const DEFAULT_FULL_TEXT_DELAY_MS = 12_000;
 
-export interface OpenLibraryRouterOptions {
+interface OpenLibraryRouterOptions {
   /** The latency of full-text search under `/slow-full-text`. */
   fullTextDelayMs?: number;
 }

@@ -32,8 +32,9 @@ export function createOpenLibraryClient({
     callerSignal: AbortSignal | undefined,
     timeoutMs: number = defaultTimeoutMs,
   ): Promise<LookupResult[]> {
+    const deadlineMs = Date.now() + timeoutMs;
     const matches = await runWithTimeout(
-      (signal) => search({ baseUrl, headers, signal }, query),
+      (signal) => search({ baseUrl, headers, signal, deadlineMs }, query),
       timeoutMs,
       callerSignal,
     );

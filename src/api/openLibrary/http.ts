@@ -7,6 +7,8 @@ export interface RequestContext {
   baseUrl: string;
   headers: Record<string, string>;
   signal: AbortSignal;
+  /** The `Date.now()` value at which the lookup times out. */
+  deadlineMs: number;
 }
 
 export async function sendRequest(

@@ -1,13 +1,8 @@
-import {
-  collapseWhitespace,
-  foldCase,
-  normalizeApostrophes,
-  removeInvisibleMarks,
-} from '@/lib/text';
+import { normalizeSearchText } from '@/lib/searchText';
+import { collapseWhitespace, normalizeApostrophes, removeInvisibleMarks } from '@/lib/text';
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['.][\p{L}\p{M}\p{N}]+)*/gu;
 const LEADING_ARTICLE_PATTERN = /^(?:the|an?) /;
-const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 
 /** Removes what a keyboard or a paste adds: curly apostrophes, invisible marks, extra spaces. */
 export function normalizeQueryText(text: string): string {
@@ -28,6 +23,5 @@ export function buildKeywords(text: string): string {
 
 /** Lists the words of `text` without case, diacritics or punctuation. */
 export function listComparableWords(text: string): string[] {
-  const foldedText = foldCase(text).normalize('NFD').replace(DIACRITIC_PATTERN, '');
-  return listWords(foldedText).flatMap((word) => word.replaceAll("'", '').split('.'));
+  return normalizeSearchText(text).split(' ').filter(Boolean);
 }

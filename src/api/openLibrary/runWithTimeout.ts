@@ -9,9 +9,9 @@ class AbortError extends Error {
 }
 
 /**
- * Runs `operation` with a signal that aborts after `timeoutMs` or when `callerSignal` aborts.
- * It rejects without waiting for `operation`: on Android, Expo's fetch never settles the read of
- * an interrupted response body.
+ * Runs `operation` with a signal that aborts when it settles, after `timeoutMs`, or when
+ * `callerSignal` aborts. The last two reject without waiting for `operation`: on Android, Expo's
+ * fetch never settles the read of an interrupted response body.
  */
 export function runWithTimeout<Result>(
   operation: (signal: AbortSignal) => Promise<Result>,
@@ -31,15 +31,15 @@ export function runWithTimeout<Result>(
     function cancelOperation(error: Error): void {
       reject(error);
       releaseResources();
-      controller.abort();
     }
 
     function releaseResources(): void {
       clearTimeout(timer);
       callerSignal?.removeEventListener('abort', handleCallerAbort);
+      controller.abort();
     }
 
     callerSignal?.addEventListener('abort', handleCallerAbort);
-    operation(controller.signal).finally(releaseResources).then(resolve, cancelOperation);
+    operation(controller.signal).finally(releaseResources).then(resolve, reject);
   });
 }

@@ -1,4 +1,5 @@
 import type { LookupResult } from '@/domain/lookupResult';
+import { raceTimeout } from '@/lib/timeout';
 import { CatalogueError } from '@/services/openLibrary';
 
 import { parseResponse, type RequestContext, sendRequest } from './http';
@@ -8,6 +9,8 @@ import { MAX_MATCH_COUNT, searchWorksByKeys } from './searchWorks';
 
 const MAX_PHRASE_COUNT = 2;
 const MAX_HIT_COUNT = 20;
+/** The fraction of the lookup's remaining time that the request for the hits' works may take. */
+const WORKS_TIMEOUT_RATIO = 0.5;
 // A quotation mark would end the quoted phrase, and a backslash would escape its closing quote.
 const PHRASE_SYNTAX_PATTERN = /["“”\\]/g;
 
@@ -28,7 +31,7 @@ async function fetchHitsWithFallback(
 ): Promise<FullTextHit[]> {
   const hits = await fetchHits(context, phrases);
   if (hits.length > 0 || phrases.length === 1) return hits;
-  // Every phrase is required, so one misrecognized word in either phrase hides the book.
+  // Every phrase is required, so one misrecognized word in either phrase yields no hit.
   const hitLists = await Promise.all(phrases.map((phrase) => fetchHits(context, [phrase])));
   return hitLists.flat();
 }
@@ -43,6 +46,13 @@ function rankWorksByScanCount(hits: FullTextHit[]): FullTextHit[] {
   return Array.from(groups.values())
     .sort((first, second) => second.scanCount - first.scanCount)
     .map((group) => group.firstHit);
+}
+
+/** `hits` already identify the books, so a failure or a timeout resolves to an empty array. */
+function fetchOptionalWorks(context: RequestContext, hits: FullTextHit[]): Promise<WorkDocument[]> {
+  const workKeys = hits.map((hit) => hit.workKey);
+  const timeoutMs = WORKS_TIMEOUT_RATIO * (context.deadlineMs - Date.now());
+  return raceTimeout(searchWorksByKeys(context, workKeys), timeoutMs).catch(() => []);
 }
 
 /** Keeps the scan's title, which is in the language of the page. */
@@ -69,8 +79,6 @@ export async function searchByPhrases(
 
   const hits = await fetchHitsWithFallback(context, normalizedPhrases);
   const topHits = rankWorksByScanCount(hits).slice(0, MAX_MATCH_COUNT);
-  const workKeys = topHits.map((hit) => hit.workKey);
-  // The hits already identify the books and are slow to fetch again, so this request is optional.
-  const works = await searchWorksByKeys(context, workKeys).catch(() => []);
+  const works = await fetchOptionalWorks(context, topHits);
   return topHits.map((hit) => buildMatch(hit, works));
 }

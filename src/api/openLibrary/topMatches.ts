@@ -9,22 +9,24 @@ function getIdentityKey({ title, authors }: LookupResult): string {
   return `${listComparableWords(title).join(' ')}/${authorWords.join(' ')}`;
 }
 
-/**
- * Open Library lists some books under several work keys. The first match keeps its index and takes
- * a missing cover or year from its duplicates.
- */
+/** Open Library lists some books under several work keys, and a work's editions vary in title. */
+function isSameWork(first: LookupResult, second: LookupResult): boolean {
+  return first.workKey === second.workKey || getIdentityKey(first) === getIdentityKey(second);
+}
+
+/** The first match of a work keeps its index and takes a missing cover or year from the others. */
 function mergeIdenticalWorks(matches: LookupResult[]): LookupResult[] {
-  const matchesByIdentity = new Map<string, LookupResult>();
+  const mergedMatches: LookupResult[] = [];
   for (const match of matches) {
-    const identityKey = getIdentityKey(match);
-    const firstMatch = matchesByIdentity.get(identityKey) ?? match;
-    matchesByIdentity.set(identityKey, {
-      ...firstMatch,
-      firstYear: firstMatch.firstYear ?? match.firstYear,
-      coverId: firstMatch.coverId ?? match.coverId,
-    });
+    const firstMatch = mergedMatches.find((candidate) => isSameWork(candidate, match));
+    if (!firstMatch) {
+      mergedMatches.push({ ...match });
+      continue;
+    }
+    firstMatch.firstYear ??= match.firstYear;
+    firstMatch.coverId ??= match.coverId;
   }
-  return Array.from(matchesByIdentity.values());
+  return mergedMatches;
 }
 
 /** Returns the first `MAX_MATCH_COUNT` distinct works. */

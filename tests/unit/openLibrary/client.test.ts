@@ -13,14 +13,17 @@ afterEach(() => {
 
 describe('catalogue failures', () => {
   it.each([
-    ['/unavailable', 'invalid-response'],
-    ['/rate-limited', 'invalid-response'],
-  ])('rejects under %s with code %s', async (pathPrefix, code) => {
+    [503, '/unavailable'],
+    [429, '/rate-limited'],
+  ])('rejects status %i with code invalid-response', async (_status, pathPrefix) => {
     const { client } = await startCatalogue({ pathPrefix });
 
     const lookup = client.searchByTitle(QUERY);
 
-    await expect(lookup).rejects.toMatchObject({ name: 'CatalogueError', code });
+    await expect(lookup).rejects.toMatchObject({
+      name: 'CatalogueError',
+      code: 'invalid-response',
+    });
   });
 
   it.each<[string, string, RequestHandler]>([
@@ -69,17 +72,29 @@ describe('timeout', () => {
 });
 
 describe('cancellation', () => {
-  it('rejects with AbortError and closes the request', async () => {
+  async function startPendingLookup() {
     const { client, server } = await startCatalogue({ pathPrefix: '/timeout' });
     const controller = new AbortController();
     const lookup = client.searchByTitle(QUERY, controller.signal);
     const [, response] = await once(server, 'request');
-    const closeEvent = once(response, 'close');
+    return { controller, lookup, response };
+  }
+
+  it('rejects with AbortError', async () => {
+    const { controller, lookup } = await startPendingLookup();
 
     controller.abort();
 
     await expect(lookup).rejects.toMatchObject({ name: 'AbortError' });
-    await expect(closeEvent).resolves.toBeDefined();
+  });
+
+  it('closes the request', async () => {
+    const { controller, lookup, response } = await startPendingLookup();
+
+    controller.abort();
+    await Promise.allSettled([lookup, once(response, 'close')]);
+
+    expect(response.destroyed).toBe(true);
   });
 
   it('sends no request when the signal is already aborted', async () => {

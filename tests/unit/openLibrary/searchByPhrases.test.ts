@@ -84,6 +84,14 @@ describe('searchByPhrases', () => {
     ]);
   });
 
+  it('keeps the hits when the request for their works gets no response', async () => {
+    const { client } = await startCatalogue({ routes: { '/search.json': () => undefined } });
+
+    expect(await client.searchByPhrases(PHRASES)).toMatchObject([
+      { title: 'Frankenstein', firstYear: null },
+    ]);
+  });
+
   it.each([
     [{ error: 'Backend failure' }, 'invalid-response'],
     [{ timed_out: true, hits: { hits: [] } }, 'timeout'],
