@@ -2,7 +2,7 @@ import type { Router } from 'express';
 
 import { createEmulatorAdmin } from './admin';
 import { spawnEmulators, type Emulators } from './emulators';
-import { buildFunctions, warmFunctions, writeFunctionSettings } from './functionsSetup';
+import { buildFunctions, warmUpFunctions, writeFunctionSettings } from './functionsSetup';
 import { LOG_PATH } from './paths';
 import { checkPrerequisites } from './prerequisites';
 import { createBackendRouter } from './router';
@@ -14,7 +14,7 @@ const STARTUP_TIMEOUT_MS = 300_000;
 /** All local requests count as one caller. */
 const LOCAL_CALLER_CODES_PER_HOUR = 1_000;
 
-export interface BackendOptions {
+interface BackendOptions {
   callerCodesPerHour?: number;
 }
 
@@ -56,7 +56,7 @@ export function startBackend({
       emulators = await spawnEmulators();
       await emulators.waitUntilReady(signal);
       await seedTestLogins(admin);
-      await warmFunctions(signal);
+      await warmUpFunctions(signal);
       isReady = true;
     } catch (error) {
       await releaseResources();

@@ -18,7 +18,7 @@ import { getAuthEmulatorUrl, getEmulatorSettings } from './addresses';
 
 const BILLING_LATENCY_MS = 300;
 
-export interface EmulatorServicesOptions {
+interface EmulatorServicesOptions {
   /** The development machine's host name, as the phone or browser reaches it. */
   host: string;
   createPersistence: FirebaseServicesOptions['createPersistence'];

@@ -74,7 +74,7 @@ export async function spawnEmulators(): Promise<Emulators> {
     stop: async () => {
       if (hasExited()) return;
       cli.stdin?.destroy();
-      // A CLI that is stuck in startup never runs the script.
+      // A CLI that hangs during startup never runs the script.
       const timer = setTimeout(() => cli.kill('SIGTERM'), SHUTDOWN_TIMEOUT_MS);
       await once(cli, 'exit');
       clearTimeout(timer);

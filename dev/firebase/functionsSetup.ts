@@ -43,8 +43,8 @@ export function buildFunctions(signal: AbortSignal): Promise<void> {
   });
 }
 
-/** A function's first call starts its process, which can outlast the app's request timeout. */
-export async function warmFunctions(signal: AbortSignal): Promise<void> {
+/** A function's first call starts its process, which can exceed the app's request timeout. */
+export async function warmUpFunctions(signal: AbortSignal): Promise<void> {
   const { functionsUrl } = getEmulatorSettings(LOOPBACK_HOST);
   await Promise.all(
     Object.entries(WARM_UP_STATUSES).map(async ([name, expectedStatus]) => {

@@ -12,7 +12,7 @@ const REQUIRED_PORTS = [
   SMTP_PORT,
 ];
 
-async function checkJava(): Promise<void> {
+async function assertJavaInstalled(): Promise<void> {
   try {
     await promisify(execFile)('java', ['-version']);
   } catch (error) {
@@ -22,7 +22,7 @@ async function checkJava(): Promise<void> {
   }
 }
 
-async function checkPort(port: number): Promise<void> {
+async function assertPortAvailable(port: number): Promise<void> {
   const server = createServer().listen(port, LOOPBACK_HOST);
   try {
     await once(server, 'listening');
@@ -36,6 +36,6 @@ async function checkPort(port: number): Promise<void> {
 }
 
 export async function checkPrerequisites(): Promise<void> {
-  await checkJava();
-  for (const port of REQUIRED_PORTS) await checkPort(port);
+  await assertJavaInstalled();
+  for (const port of REQUIRED_PORTS) await assertPortAvailable(port);
 }

@@ -15,7 +15,7 @@ export interface InboxMessage {
   receivedAt: string;
 }
 
-export interface SmtpServer {
+interface SmtpServer {
   listen: () => Promise<void>;
   /** Newest first. */
   listMessages: () => InboxMessage[];

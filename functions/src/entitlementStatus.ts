@@ -1,4 +1,4 @@
-export interface SubscriptionPeriod {
+interface SubscriptionPeriod {
   currentPeriodEnd: Date;
   /** Set while the store retries a failed renewal. */
   gracePeriodEnd: Date | null;

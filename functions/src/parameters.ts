@@ -1,6 +1,6 @@
 import { defineBoolean, defineInt, defineSecret, defineString } from 'firebase-functions/params';
 
-/** Bounds the cost of a flood of requests, for each function. */
+/** Applies to each function, and bounds its cost under excessive load. */
 export const MAX_INSTANCE_COUNT = 10;
 
 export const SMTP_HOST = defineString('SMTP_HOST', { description: 'Host name of the SMTP server' });

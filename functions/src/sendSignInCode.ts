@@ -9,10 +9,11 @@ import { CALLER_CODES_PER_HOUR, HASH_KEY, MAX_INSTANCE_COUNT, SMTP_PASSWORD } fr
 import { enforceRateLimits, type RateLimit } from './rateLimits';
 import { CODE_LIFETIME_MINUTES, issueCode } from './signInCodes';
 import { renderSignInMessage } from './signInMessage';
+import { redactSmtpError } from './smtpError';
 
 const HOUR_MS = 3_600_000;
 
-const ADDRESS_LIMITS: RateLimit[] = [
+const EMAIL_RATE_LIMITS: RateLimit[] = [
   { maxRequestCount: 5, windowMs: HOUR_MS },
   { maxRequestCount: 10, windowMs: 24 * HOUR_MS },
 ];
@@ -24,17 +25,17 @@ export const sendSignInCode = onCall<unknown>(
     const email = parseEmail(request.data);
     const callerId = getCallerId(request.rawRequest.get('X-Forwarded-For'));
 
-    // The caller is checked first, so that a blocked caller cannot exhaust an address's quota.
+    // The caller is checked first, so that a blocked caller cannot exhaust the quota of `email`.
     await enforceRateLimits(computeHash('caller', callerId), [
       { maxRequestCount: CALLER_CODES_PER_HOUR.value(), windowMs: HOUR_MS },
     ]);
-    await enforceRateLimits(computeHash('email', email), ADDRESS_LIMITS);
+    await enforceRateLimits(computeHash('email', email), EMAIL_RATE_LIMITS);
 
     const code = await issueCode(email);
     try {
       await sendMail(email, renderSignInMessage(code, CODE_LIFETIME_MINUTES));
     } catch (error) {
-      logger.error('SMTP delivery failed', error);
+      logger.error('SMTP delivery failed', redactSmtpError(error));
       throw new HttpsError('unavailable', 'SMTP delivery failed');
     }
   },

@@ -18,7 +18,7 @@ async function getOrCreateUser(verifiedEmail: string): Promise<UserRecord> {
 }
 
 /** Anyone can register an unverified address, so its password and sessions are not trusted. */
-async function claimUnverifiedAccount(userId: string): Promise<void> {
+async function resetUnverifiedCredentials(userId: string): Promise<void> {
   const password = randomBytes(RANDOM_PASSWORD_BYTE_COUNT).toString('base64');
   await getAuth().updateUser(userId, { password, emailVerified: true });
   await getAuth().revokeRefreshTokens(userId);
@@ -32,7 +32,7 @@ export const verifySignInCode = onCall<unknown>(
     if (!isValid) throw createInvalidCodeError();
 
     const user = await getOrCreateUser(email);
-    if (!user.emailVerified) await claimUnverifiedAccount(user.uid);
+    if (!user.emailVerified) await resetUnverifiedCredentials(user.uid);
     return { customToken: await getAuth().createCustomToken(user.uid) };
   },
 );

@@ -4,7 +4,7 @@ import { TimeoutError } from '@/lib/timeout';
 import { AuthenticationError, type AuthenticationErrorCode } from '@/services/authentication';
 import { BillingError } from '@/services/billing';
 
-const ERROR_CODES: Record<string, AuthenticationErrorCode> = {
+const ERROR_CODES_BY_FIREBASE_CODE: Record<string, AuthenticationErrorCode> = {
   'auth/network-request-failed': 'unreachable',
   'auth/internal-error': 'unreachable',
   'auth/invalid-email': 'invalid-email',
@@ -49,7 +49,7 @@ function classifyError(error: unknown): AuthenticationErrorCode {
   const inputError = inputErrorSchema.safeParse(error);
   if (inputError.success) return inputError.data.details.reason;
 
-  return ERROR_CODES[getFirebaseErrorCode(error) ?? ''] ?? 'refused';
+  return ERROR_CODES_BY_FIREBASE_CODE[getFirebaseErrorCode(error) ?? ''] ?? 'refused';
 }
 
 export function toAuthenticationError(error: unknown): AuthenticationError {

@@ -7,14 +7,11 @@ import type { ConnectionOptions } from './connection';
 import { toAuthenticationError, toBillingError } from './errors';
 import type { FirebaseSettings } from './settings';
 
-export { readFirebaseSettings } from './settings';
-
 export const REQUEST_TIMEOUT_MS = 8_000;
 
 export interface FirebaseServicesOptions extends Omit<ConnectionOptions, 'settings' | 'timeoutMs'> {
   /** Null in a build without Firebase settings. */
   settings: FirebaseSettings | null;
-  timeoutMs?: number;
 }
 
 export interface FirebaseServices {
@@ -24,17 +21,17 @@ export interface FirebaseServices {
 
 /** The `firebase` package is evaluated and initialized by the first call that needs it. */
 export function createFirebaseServices(options: FirebaseServicesOptions): FirebaseServices {
-  const { settings, timeoutMs = REQUEST_TIMEOUT_MS } = options;
+  const { settings } = options;
   let loadedClient: FirebaseClient | undefined;
 
   async function loadClient(): Promise<FirebaseClient> {
     if (!settings) throw new AuthenticationError('not-configured');
     const { createFirebaseClient } = await import('./client');
-    loadedClient ??= createFirebaseClient({ ...options, settings, timeoutMs });
+    loadedClient ??= createFirebaseClient({ ...options, settings, timeoutMs: REQUEST_TIMEOUT_MS });
     return loadedClient;
   }
 
-  async function callClient<Result>(
+  async function callAuthentication<Result>(
     operation: (client: Authentication) => Promise<Result>,
   ): Promise<Result> {
     try {
@@ -55,15 +52,16 @@ export function createFirebaseServices(options: FirebaseServicesOptions): Fireba
 
   return {
     authentication: {
-      sendSignInCode: (email) => callClient((client) => client.sendSignInCode(email)),
-      signInWithCode: (email, code) => callClient((client) => client.signInWithCode(email, code)),
+      sendSignInCode: (email) => callAuthentication((client) => client.sendSignInCode(email)),
+      signInWithCode: (email, code) =>
+        callAuthentication((client) => client.signInWithCode(email, code)),
       signInWithPassword: (email, password) =>
-        callClient((client) => client.signInWithPassword(email, password)),
+        callAuthentication((client) => client.signInWithPassword(email, password)),
       createAccount: (email, password) =>
-        callClient((client) => client.createAccount(email, password)),
-      sendPasswordReset: (email) => callClient((client) => client.sendPasswordReset(email)),
-      signOut: () => callClient((client) => client.signOut()),
-      deleteAccount: () => callClient((client) => client.deleteAccount()),
+        callAuthentication((client) => client.createAccount(email, password)),
+      sendPasswordReset: (email) => callAuthentication((client) => client.sendPasswordReset(email)),
+      signOut: () => callAuthentication((client) => client.signOut()),
+      deleteAccount: () => callAuthentication((client) => client.deleteAccount()),
     },
     billing: {
       // The app links no store billing library, so it can read an entitlement but not sell one.

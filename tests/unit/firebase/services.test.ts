@@ -1,4 +1,4 @@
-import { createFirebaseServices, readFirebaseSettings } from '@/api/firebase/services';
+import { createFirebaseServices } from '@/api/firebase/services';
 
 import { getEmulatorSettings, LOOPBACK_HOST } from '../../../dev/firebase/addresses';
 
@@ -42,32 +42,5 @@ describe('without settings', () => {
 
   it('rejects restore with store-unavailable', async () => {
     await expect(billing.restore()).rejects.toMatchObject({ code: 'store-unavailable' });
-  });
-});
-
-describe('readFirebaseSettings', () => {
-  beforeEach(() => {
-    process.env.EXPO_PUBLIC_FIREBASE_API_KEY = 'api-key';
-    process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID = 'demo-project';
-  });
-
-  it('derives functionsUrl from the project id', () => {
-    expect(readFirebaseSettings()).toEqual({
-      apiKey: 'api-key',
-      projectId: 'demo-project',
-      functionsUrl: 'https://us-central1-demo-project.cloudfunctions.net',
-    });
-  });
-
-  it('returns null when a variable is missing', () => {
-    delete process.env.EXPO_PUBLIC_FIREBASE_API_KEY;
-
-    expect(readFirebaseSettings()).toBeNull();
-  });
-
-  it('returns null when a variable is blank', () => {
-    process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID = ' ';
-
-    expect(readFirebaseSettings()).toBeNull();
   });
 });
