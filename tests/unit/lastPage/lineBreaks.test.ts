@@ -2,7 +2,7 @@ import { parseLines } from './fixtures';
 
 describe('draftClosingLine', () => {
   it.each([
-    ['a soft hyphen', 'She walked to the break-', 'water.', 'She walked to the breakwater.'],
+    ['a hyphenated word', 'She walked to the break-', 'water.', 'She walked to the breakwater.'],
     ['a capitalized compound', 'The ship was Anglo-', 'Dutch.', 'The ship was Anglo-Dutch.'],
     ['a three-part compound', 'He met his son-in-', 'law.', 'He met his son-in-law.'],
     ['a repeated compound', 'A sea-wall is a sea-', 'wall.', 'A sea-wall is a sea-wall.'],

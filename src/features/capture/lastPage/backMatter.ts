@@ -36,8 +36,8 @@ const IMPRINT =
 export function isOrnament({ text, isInset, hasGapAbove }: Row): boolean {
   if (isPageNumber(text) || !/[\p{L}\d]/u.test(text)) return true;
   if (!isInset && !hasGapAbove) return false;
-  if (endsSentence(text) || text.endsWith(',') || isEndMarker(text) || YEAR.test(text))
-    return false;
+  if (endsSentence(text) || text.endsWith(',')) return false;
+  if (isEndMarker(text) || YEAR.test(text)) return false;
   const isShortTitle = /^\p{Lu}\p{L}+( \d+)?$/u.test(text);
   return (
     !isShortTitle && countCharacterCells(listWords(text).join('')) <= MAX_ORNAMENT_LETTER_COUNT
@@ -63,7 +63,7 @@ function hasSmallerType(row: Row, rowsAbove: Row[]): boolean {
   return getCharacterWidth([row]) < SMALL_TYPE_RATIO * getCharacterWidth(sampleRows);
 }
 
-/** True for a footnote or a colophon. A number alone is no proof: diary entries start with one. */
+/** True for a footnote or a colophon. A leading number is not sufficient: diaries have them. */
 function isNote(row: Row, rowsAbove: Row[]): boolean {
   if (FOOTNOTE_SYMBOL.test(row.text)) return true;
   if (row.isInset && row.distanceLines <= MAX_QUOTATION_DISTANCE_LINES) return false;

@@ -1,4 +1,5 @@
-import { getBounds, getMedian, getWidth, type PageLine } from './geometry';
+import { getMedian } from './arrays';
+import { getBounds, getWidth, type PageLine } from './geometry';
 import { countCharacterCells, endsMidSentence, isRunningText } from './textPatterns';
 
 const MIN_COLUMN_LINE_COUNT = 3;

@@ -1,3 +1,4 @@
+import { getSum } from './arrays';
 import { countCharacterCells } from './textPatterns';
 
 /** A rectangle in pixels, in coordinates whose x axis is parallel to the text. */
@@ -20,22 +21,6 @@ export interface PageLine extends TextBox {
 
 /** The typical distance between baselines in a book, in character widths. */
 export const DEFAULT_LINE_PITCH_CHARS = 2.8;
-
-export function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-/** Returns the lower median, or undefined when `values` is empty. */
-export function getMedian(values: number[]): number | undefined {
-  return [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)];
-}
-
-export function listAdjacentPairs<Item>(items: Item[]): [Item, Item][] {
-  return items.flatMap((item, index): [Item, Item][] => {
-    const nextItem = items[index + 1];
-    return nextItem === undefined ? [] : [[item, nextItem]];
-  });
-}
 
 export function getWidth(box: Box): number {
   return box.right - box.left;

@@ -1,66 +1,13 @@
 import { collapseWhitespace, isBlank } from '@/lib/text';
 import type { Frame, Point, RecognizedLine, TextRecognition } from '@/services/textRecognizer';
 
-import { type Box, getBounds, getMedian, getSum, listAdjacentPairs } from './geometry';
-
-const LONG_EDGE_RATIO = 0.5;
+import { type Box, getBounds } from './geometry';
+import { getTextAngle } from './textAngle';
 
 export interface MeasuredLine {
   text: string;
   blockIndex: number;
   box: Box | null;
-}
-
-function getLength(vector: Point): number {
-  return Math.hypot(vector.x, vector.y);
-}
-
-/** Returns the first two edges of a line's quadrilateral, or none without `cornerPoints`. */
-function listEdges(line: RecognizedLine): Point[] {
-  const corners = line.cornerPoints?.slice(0, 3) ?? [];
-  return listAdjacentPairs(corners).map(([from, to]) => ({ x: to.x - from.x, y: to.y - from.y }));
-}
-
-function getAngleFromEdges(edges: Point[]): number {
-  const longestEdge = edges.reduce((a, b) => (getLength(b) > getLength(a) ? b : a));
-  const longEdges = edges
-    .filter((edge) => getLength(edge) >= LONG_EDGE_RATIO * getLength(longestEdge))
-    .map(({ x, y }) => (x * longestEdge.x + y * longestEdge.y < 0 ? { x: -x, y: -y } : { x, y }));
-  return Math.atan2(getSum(longEdges.map(({ y }) => y)), getSum(longEdges.map(({ x }) => x)));
-}
-
-/** Frames are axis-aligned, so skew shows only as the slope of the margins (Theil-Sen estimator). */
-function getMarginSkew(frames: Frame[]): number {
-  // A line cannot be steeper than the diagonal of its frame; a larger slope is an indent.
-  const maxSlope = Math.min(...frames.map((frame) => frame.height / frame.width));
-  const slopes = frames.flatMap((upper) =>
-    frames
-      .filter((lower) => lower.top > upper.top)
-      .flatMap((lower) => {
-        const leftOffset = upper.left - lower.left;
-        const rightOffset = leftOffset + upper.width - lower.width;
-        return [leftOffset, rightOffset].map((offset) => offset / (lower.top - upper.top));
-      }),
-  );
-  return Math.atan(getMedian(slopes.filter((slope) => Math.abs(slope) < maxSlope)) ?? 0);
-}
-
-function transposeFrame({ left, top, width, height }: Frame): Frame {
-  return { left: top, top: left, width: height, height: width };
-}
-
-function getAngleFromFrames(frames: Frame[]): number {
-  const totalWidth = getSum(frames.map((frame) => frame.width));
-  const totalHeight = getSum(frames.map((frame) => frame.height));
-  if (totalWidth >= totalHeight) return getMarginSkew(frames);
-  return Math.PI / 2 - getMarginSkew(frames.map(transposeFrame));
-}
-
-/** Returns the angle of the baselines in radians. It can be off by a half turn. */
-function getTextAngle(lines: RecognizedLine[]): number {
-  const edges = lines.flatMap(listEdges);
-  if (edges.length > 0) return getAngleFromEdges(edges);
-  return getAngleFromFrames(lines.flatMap((line) => line.frame ?? []));
 }
 
 /** The midpoints of a frame's sides stay close to a skewed line, whereas its corners do not. */

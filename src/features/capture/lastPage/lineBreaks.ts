@@ -1,4 +1,5 @@
-import { getBounds, getCharacterWidth, listAdjacentPairs } from './geometry';
+import { listAdjacentPairs } from './arrays';
+import { getBounds, getCharacterWidth } from './geometry';
 import type { Row } from './rows';
 import {
   endsSentence,
@@ -67,13 +68,13 @@ function detectLayout(rows: Row[]): Layout {
 }
 
 /** True when `nextRow` holds the remainder of a verse line that is wider than the page. */
-function isTurnover([row, nextRow]: LineBreak, layout: Layout): boolean {
-  if (isEarlyBreak([row, nextRow], layout.rightMargin) || !startsInLowerCase(nextRow.text))
-    return false;
+function isVerseContinuation([row, nextRow]: LineBreak, layout: Layout): boolean {
+  if (isEarlyBreak([row, nextRow], layout.rightMargin)) return false;
+  if (!startsInLowerCase(nextRow.text)) return false;
   return layout.isCapitalized || isIndented([row, nextRow]);
 }
 
-/** Without a dictionary, a compound shows only in its capital, its other hyphens or a repetition. */
+/** True when the split word has an inner capital or digit, has two hyphens, or is in `pageText`. */
 function isCompound([row, nextRow]: LineBreak, pageText: string): boolean {
   const head = /[\p{L}\p{M}-]+$/u.exec(row.text)?.[0];
   const tail = /^[\p{L}\p{M}\d-]+/u.exec(nextRow.text)?.[0];
@@ -85,7 +86,7 @@ function isCompound([row, nextRow]: LineBreak, pageText: string): boolean {
 function resolveLineBreak(lineBreak: LineBreak, layout: Layout, pageText: string): string {
   const [{ text }, nextRow] = lineBreak;
   if (LINE_END_HYPHEN.test(text)) return isCompound(lineBreak, pageText) ? text : text.slice(0, -1);
-  if (layout.isVerse && !isTurnover(lineBreak, layout)) return `${text}\n`;
+  if (layout.isVerse && !isVerseContinuation(lineBreak, layout)) return `${text}\n`;
 
   const isUnspacedScript = UNSPACED_CHARACTER.test(text.slice(-2) + nextRow.text.charAt(0));
   const isUnspacedDash = /\S[—–]\n|\p{L}\n—\S/u.test(`${text}\n${nextRow.text}`);

@@ -1,10 +1,9 @@
+import { getMedian, listAdjacentPairs } from './arrays';
 import {
   DEFAULT_LINE_PITCH_CHARS,
   getCenterY,
   getCharacterWidth,
-  getMedian,
   getWidth,
-  listAdjacentPairs,
   type PageLine,
   type TextBox,
 } from './geometry';
@@ -30,7 +29,7 @@ function getSignedLinePitch(anchors: Anchor[]): number {
   return getMedian(pitches) ?? DEFAULT_LINE_PITCH_CHARS * getCharacterWidth(anchors);
 }
 
-function findAnchor(anchors: Anchor[], getCost: (anchor: Anchor) => number): Anchor {
+function findLowestCostAnchor(anchors: Anchor[], getCost: (anchor: Anchor) => number): Anchor {
   return [...anchors].sort((a, b) => getCost(a) - getCost(b))[0] ?? ORIGIN;
 }
 
@@ -50,8 +49,10 @@ export function estimateMissingBoxes(lines: MeasuredLine[]): PageLine[] {
     // The lines of an unmeasured block share one anchor, which keeps them together.
     const targetIndex =
       blockAnchors.length > 0 ? index : lines.findIndex((line) => line.blockIndex === blockIndex);
-    const nearest = findAnchor(candidates, (anchor) => Math.abs(anchor.index - targetIndex));
-    const { left } = findAnchor(candidates, (anchor) => -getWidth(anchor));
+    const nearest = findLowestCostAnchor(candidates, (anchor) =>
+      Math.abs(anchor.index - targetIndex),
+    );
+    const { left } = findLowestCostAnchor(candidates, (anchor) => -getWidth(anchor));
     const lineOffset = index - nearest.index + BLOCK_GAP_LINES * (blockIndex - nearest.blockIndex);
     const y = getCenterY(nearest) + lineOffset * linePitch;
     const right = left + countCharacterCells(text) * characterWidth;

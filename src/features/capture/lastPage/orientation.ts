@@ -1,11 +1,9 @@
+import { getMedian, getSum, listAdjacentPairs } from './arrays';
 import { isEndMarker } from './endMarker';
 import {
   getBounds,
   getCenterY,
   getCharacterWidth,
-  getMedian,
-  getSum,
-  listAdjacentPairs,
   type PageLine,
   sortTopToBottom,
 } from './geometry';
@@ -20,7 +18,7 @@ import {
 
 const MIN_RAGGEDNESS_CHARS = 4;
 const MIN_CERTAIN_VIOLATION_DIFFERENCE = 2;
-/** The text of a last page starts at the top, so its median lies above this share of the height. */
+/** The text of a last page starts at the top, so its median lies above this fraction of the height. */
 const MAX_TEXT_CENTER_RATIO = 0.6;
 
 interface OrientedLines {
@@ -52,7 +50,7 @@ function hasBlankTop(lines: PageLine[]): boolean {
   return (textCenter ?? top) - top > MAX_TEXT_CENTER_RATIO * (bottom - top);
 }
 
-/** Counts the signs that the text does not read from top to bottom. */
+/** Counts the heuristics that `lines` violate when read from top to bottom. */
 function countOrderViolations(lines: PageLine[]): number {
   const texts = sortTopToBottom(lines)
     .map((line) => line.text)
@@ -72,11 +70,11 @@ function countOrderViolations(lines: PageLine[]): number {
 function isMirrored(lines: PageLine[]): boolean {
   const textLines = lines.filter((line) => !line.isEstimated && isRunningText(line.text));
   const minRaggedness = MIN_RAGGEDNESS_CHARS * getCharacterWidth(textLines);
-  const votes = listAdjacentPairs(sortTopToBottom(textLines))
+  const raggednessSigns = listAdjacentPairs(sortTopToBottom(textLines))
     .map(([a, b]) => Math.abs(a.left - b.left) - Math.abs(a.right - b.right))
     .filter((raggedness) => Math.abs(raggedness) > minRaggedness)
     .map(Math.sign);
-  return getSum(votes) > 0;
+  return getSum(raggednessSigns) > 0;
 }
 
 /** Flips the coordinates so that the text reads left to right and top to bottom. */
@@ -84,7 +82,8 @@ export function orientLines(lines: PageLine[]): OrientedLines {
   const rotatedLines = lines.map(rotateHalfTurn);
   const blockDirection = getBlockDirection(lines);
   const textDirection = countOrderViolations(rotatedLines) - countOrderViolations(lines);
-  const uprightLines = (blockDirection || textDirection) < 0 ? rotatedLines : lines;
+  const direction = blockDirection === 0 ? textDirection : blockDirection;
+  const uprightLines = direction < 0 ? rotatedLines : lines;
   return {
     lines: isMirrored(uprightLines) ? uprightLines.map(mirrorLine) : uprightLines,
     isDirectionCertain:

@@ -1,10 +1,9 @@
+import { getMedian, listAdjacentPairs } from './arrays';
 import {
   DEFAULT_LINE_PITCH_CHARS,
   getBounds,
   getCenterY,
   getCharacterWidth,
-  getMedian,
-  listAdjacentPairs,
   type PageLine,
   sortTopToBottom,
   type TextBox,

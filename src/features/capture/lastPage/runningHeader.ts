@@ -35,7 +35,7 @@ function isCenteredAboveBody(row: Row, rowsBelow: Row[]): boolean {
   return offset < CENTER_TOLERANCE_CHARS * getCharacterWidth(bodyRows);
 }
 
-/** The test for leaving `row` out of the draft. */
+/** True when `row` is excluded from the body as a header. */
 function isProbableHeader(row: Row, rowsBelow: Row[]): boolean {
   if (!rowsBelow[0]?.hasGapAbove || CLAUSE_PUNCTUATION.test(row.text)) return false;
   if (isRunningText(row.text) && removeBackMatter(rowsBelow).length === 0) return false;
@@ -46,7 +46,7 @@ function isProbableHeader(row: Row, rowsBelow: Row[]): boolean {
   return row.isInset || isTitleCase(row.text) || ATTACHED_PAGE_NUMBER.test(row.text);
 }
 
-/** The stricter test for sending a probable header: its layout must rule out a body line. */
+/** True when the layout of a probable header excludes a body line, so that it may be sent. */
 function isCertainHeader(row: Row, rowsBelow: Row[]): boolean {
   if (row.isEstimated) return false;
   if (isRunningText(row.text)) {

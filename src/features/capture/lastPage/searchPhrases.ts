@@ -1,15 +1,14 @@
-import { getSum } from './geometry';
-import { foldText, UNSPACED_CHARACTER } from './textPatterns';
+import { getSum } from './arrays';
+import { foldText, UNSPACED_CHARACTER, UNSPACED_CHARACTERS } from './textPatterns';
 
 const MIN_PHRASE_WORD_COUNT = 6;
 const MAX_PHRASE_WORD_COUNT = 10;
 /** The shortest word sequence that counts as shared text. Pairs such as "of the" occur anywhere. */
-const SHARED_WORD_COUNT = 3;
-/** The minimum distance between the two phrases, as a share of the searchable lines. */
+const NGRAM_WORD_COUNT = 3;
+/** The minimum distance between the two phrases, as a fraction of the searchable lines. */
 const MIN_SEPARATION_RATIO = 1 / 3;
 
-const UNSPACED_CHARACTERS = new RegExp(UNSPACED_CHARACTER, 'g');
-const SPACED_OUT_CHARACTERS = new RegExp(` ?(${UNSPACED_CHARACTER.source}) ?`, 'g');
+const PADDED_CHARACTERS = new RegExp(` ?(${UNSPACED_CHARACTER.source}) ?`, 'g');
 const OUTER_PUNCTUATION = /^\p{P}+|\p{P}+$/gu;
 /** Apostrophes, hyphens, digits and inner capitals vary between editions or are misrecognized. */
 const SEARCHABLE_WORD = /^(\p{L}[\p{Ll}\p{Lo}\p{M}]*|\p{Lu}+)$/u;
@@ -20,12 +19,12 @@ interface Candidate {
 }
 
 /** Surrounds each Chinese or Japanese character with spaces, so that it counts as a word. */
-function spaceOutCharacters(text: string): string {
+function padUnspacedCharacters(text: string): string {
   return text.replace(UNSPACED_CHARACTERS, ' $& ');
 }
 
 function listFoldedWords(text: string): string[] {
-  return spaceOutCharacters(foldText(text)).match(/[\p{L}\p{M}\d]+/gu) ?? [];
+  return padUnspacedCharacters(foldText(text)).match(/[\p{L}\p{M}\d]+/gu) ?? [];
 }
 
 function listWindows(words: string[], size: number): string[][] {
@@ -37,7 +36,7 @@ function listWindows(words: string[], size: number): string[][] {
 /** Lists the word trigrams of `text`, or all of a shorter text, delimited by spaces. */
 function listNgrams(text: string): string[] {
   const words = listFoldedWords(text);
-  const size = Math.min(SHARED_WORD_COUNT, words.length);
+  const size = Math.min(NGRAM_WORD_COUNT, words.length);
   return listWindows(words, size).map((ngram) => ` ${ngram.join(' ')} `);
 }
 
@@ -47,12 +46,12 @@ function containsNgram({ words }: Candidate, ngrams: string[]): boolean {
 }
 
 function endsMidWord(line: string): boolean {
-  return /[\p{L}\p{M}-]$/u.test(spaceOutCharacters(line));
+  return /[\p{L}\p{M}-]$/u.test(padUnspacedCharacters(line));
 }
 
 function listCandidates(lines: string[]): Candidate[] {
   return lines.flatMap((line, lineIndex) => {
-    const lineWords = spaceOutCharacters(line)
+    const lineWords = padUnspacedCharacters(line)
       .trim()
       .split(/[\s—–]+/)
       .map((token) => token.replace(OUTER_PUNCTUATION, ''));
@@ -96,5 +95,5 @@ export function selectSearchPhrases(lines: string[], privateTexts: string[]): st
   );
   return (second ? [best, second] : [best])
     .sort((a, b) => a.lineIndex - b.lineIndex)
-    .map(({ words }) => words.join(' ').replace(SPACED_OUT_CHARACTERS, '$1'));
+    .map(({ words }) => words.join(' ').replace(PADDED_CHARACTERS, '$1'));
 }

@@ -1,5 +1,6 @@
 /** Han, kana and full-width forms: Chinese and Japanese put no spaces between words. */
 export const UNSPACED_CHARACTER = /[\u3001-\u30ff\u3400-\u9fff\uf900-\ufaff\uff01-\uff9f]/;
+export const UNSPACED_CHARACTERS = new RegExp(UNSPACED_CHARACTER, 'g');
 
 const SENTENCE_END = /[.!?…。！？।॥][\s"'”’“‘»«›‹」』)）\]*†‡]*$/;
 const PAGE_NUMBER = /^[-–—[(·•~|\s]*(\d{1,3}|1[0-4]\d\d)[-–—\])·•~|\s]*$/;
@@ -11,7 +12,8 @@ const MINOR_WORDS = new Set(
 
 /** Counts a full-width character as two, so that widths are comparable across scripts. */
 export function countCharacterCells(text: string): number {
-  return text.length + text.split(UNSPACED_CHARACTER).length - 1;
+  const fullWidthCount = text.match(UNSPACED_CHARACTERS)?.length ?? 0;
+  return text.length + fullWidthCount;
 }
 
 export function listWords(text: string): string[] {
