@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const RELEASE_ENTRY = 'index.ts';
+export const RELEASE_ENTRY = 'index.ts';
 const FORBIDDEN_DIRECTORIES = ['dev', 'tests'];
 
 /**

@@ -2,10 +2,10 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { assertReleaseSources } from './bundleSources';
+import { assertReleaseSources, RELEASE_ENTRY } from './bundleSources';
 import { OUTPUT_DIRECTORY, runCommand, runNodeModule } from './commands';
 
-export interface BundleSummary {
+interface BundleSummary {
   sourceCount: number;
   bytecodeSizeBytes: number;
 }
@@ -36,7 +36,7 @@ export function buildReleaseBundle(platform: string): BundleSummary {
   runNodeModule('expo/bin/cli', [
     'export:embed',
     ...['--platform', platform],
-    ...['--entry-file', 'index.ts'],
+    ...['--entry-file', RELEASE_ENTRY],
     ...['--dev', 'false'],
     ...['--minify', 'false'],
     ...['--bundle-output', bundlePath],

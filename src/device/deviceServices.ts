@@ -17,7 +17,7 @@ import { systemInterface } from './systemInterface';
 import { textRecognizer } from './textRecognizer';
 import { createUuid } from './uuid';
 
-export type DeviceServices = Omit<Services, 'authentication' | 'billing' | 'openLibrary'>;
+type DeviceServices = Omit<Services, 'authentication' | 'billing' | 'openLibrary'>;
 
 /** Call once, at launch: it configures NetInfo and registers the notification handlers. */
 export function createDeviceServices(): DeviceServices {

@@ -1,4 +1,6 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import BlobUtil from 'react-native-blob-util';
+import { z } from 'zod';
 
 const FILE_URI_PREFIX = 'file://';
 
@@ -23,6 +25,10 @@ export function toFilePath(uri: string): string {
     throw new TypeError(`uri must start with ${FILE_URI_PREFIX}, got ${uri}`);
   }
   return decodeURIComponent(uri.slice(FILE_URI_PREFIX.length));
+}
+
+export async function readFileBytes(path: string): Promise<Uint8Array> {
+  return fromBase64(z.string().parse(await BlobUtil.fs.readFile(path, 'base64')));
 }
 
 /** `mkdir` alone rejects when the directory exists. */

@@ -1,11 +1,11 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import BlobUtil from 'react-native-blob-util';
-import { z } from 'zod';
 
 import type { MediaStore } from '@/services/files';
 
 import {
   getCachePath,
+  readFileBytes,
   removePath,
   TEMPORARY_DIRECTORY_NAMES,
   toFilePath,
@@ -31,8 +31,7 @@ async function writeFile(
 }
 
 async function readFile(uri: string): Promise<Uint8Array> {
-  const base64 = z.string().parse(await BlobUtil.fs.readFile(toFilePath(uri), 'base64'));
-  return fromBase64(base64);
+  return readFileBytes(toFilePath(uri));
 }
 
 async function removeFile(uri: string): Promise<void> {

@@ -1,9 +1,9 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
-import ReactNativeBlobUtil from 'react-native-blob-util';
-import { z } from 'zod';
+import BlobUtil from 'react-native-blob-util';
 
 import type { PdfFonts } from '@/services/pdfFonts';
+
+import { readFileBytes } from './fileSystem';
 
 /** Reads the font files that the native projects link for on-screen text. */
 export async function loadPdfFonts(): Promise<PdfFonts> {
@@ -16,8 +16,7 @@ export async function loadPdfFonts(): Promise<PdfFonts> {
 }
 
 async function readLinkedFont(fileName: string): Promise<Uint8Array> {
-  const { fs } = ReactNativeBlobUtil;
   // Relative to the APK's assets directory on Android, and to the main bundle on iOS.
   const assetPath = Platform.OS === 'android' ? `fonts/${fileName}` : fileName;
-  return fromBase64(z.string().parse(await fs.readFile(fs.asset(assetPath), 'base64')));
+  return readFileBytes(BlobUtil.fs.asset(assetPath));
 }

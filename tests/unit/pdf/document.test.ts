@@ -65,10 +65,15 @@ it('treats PDF syntax in an entry as text', async () => {
   expect(bookmarks[0].title).toBe(text);
 });
 
-it('has a title and no author in its metadata', async () => {
+it('has the title and creator in its metadata', async () => {
   const { metadata } = await exportPdf([{}]);
 
   expect(metadata).toMatchObject({ Title: 'Book of Endings', Creator: 'Lastleaf' });
+});
+
+it('has no author or custom field in its metadata', async () => {
+  const { metadata } = await exportPdf([{}]);
+
   expect(metadata).not.toHaveProperty('Author');
   expect(metadata).not.toHaveProperty('Custom');
 });

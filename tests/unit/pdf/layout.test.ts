@@ -36,11 +36,17 @@ it('start-aligns a long ending', async () => {
   expect(new Set(getBodyLines(page).map((line) => line.left)).size).toBe(1);
 });
 
-it('preserves a blank line and an indent', async () => {
+it('preserves a blank line', async () => {
   const [page] = await exportClosingLines('snow\n\n  then nothing');
 
   const [firstLine, lastLine] = getBodyLines(page);
   expect(lastLine.top - firstLine.top).toBeGreaterThan(2.5 * firstLine.fontSize);
+});
+
+it('preserves an indent', async () => {
+  const [page] = await exportClosingLines('snow\n\n  then nothing');
+
+  const [firstLine, lastLine] = getBodyLines(page);
   expect(lastLine.left - firstLine.left).toBeGreaterThan(4);
 });
 
@@ -60,14 +66,16 @@ it('reduces the font size to keep a long word unbroken', async () => {
   expect(page.lines[0].text).toBe(word);
 });
 
-it('joins verse with slashes only when it overflows at 8 pt', async () => {
-  const [fittingPage, joinedPage] = await exportClosingLines(
-    'rain\n'.repeat(29),
-    'rain\n'.repeat(30),
-  );
+it('keeps the line breaks of verse that fits at 8 pt', async () => {
+  const [page] = await exportClosingLines('rain\n'.repeat(29));
 
-  expect(getBodyLines(fittingPage)).toMatchObject(Array(29).fill({ text: 'rain', fontSize: 8 }));
-  expect(joinedPage.text).toContain(Array(30).fill('rain').join(' / '));
+  expect(getBodyLines(page)).toMatchObject(Array(29).fill({ text: 'rain', fontSize: 8 }));
+});
+
+it('joins verse with slashes when it overflows at 8 pt', async () => {
+  const [page] = await exportClosingLines('rain\n'.repeat(30));
+
+  expect(page.text).toContain(Array(30).fill('rain').join(' / '));
 });
 
 it('mirrors the wider inner margin on facing pages', async () => {

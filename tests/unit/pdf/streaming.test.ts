@@ -62,7 +62,7 @@ it('lets a timer run between pages', async () => {
 });
 
 it('rejects when a font file is corrupt', async () => {
-  const fonts = { ...(await loadPdfFonts([])), italic: new Uint8Array(64) };
+  const fonts = { ...(await loadPdfFonts([])), italic: new Uint8Array(64).fill(0xff) };
 
-  await expect(collectChunks(buildEntries(1), { fonts })).rejects.toThrow();
+  await expect(collectChunks(buildEntries(1), { fonts })).rejects.toThrow('Unknown font format');
 });

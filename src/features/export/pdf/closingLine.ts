@@ -60,7 +60,7 @@ function listCenteredFormats(text: string, scale: number): Format[] {
   }));
 }
 
-/** Somewhat smaller type is preferable to a broken word or a wrapped line of verse. */
+/** Formats that accept no broken word and no wrapped line of verse. */
 function listUnbrokenFormats(text: string, scale: number): Format[] {
   const sourceLineCount = text.split('\n').length;
   const maxLineCount = sourceLineCount > 1 ? sourceLineCount : Infinity;

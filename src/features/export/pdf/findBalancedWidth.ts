@@ -1,6 +1,6 @@
 const BISECTION_STEP_COUNT = 7;
 
-/** Returns about the narrowest width in the range that needs no more lines than `maxWidth`. */
+/** Bisects the range for the smallest width whose line count equals that at `maxWidth`. */
 export function findBalancedWidth(
   minWidth: number,
   maxWidth: number,

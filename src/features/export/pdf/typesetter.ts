@@ -12,7 +12,7 @@ import { createParagraphFactory, type ParagraphFactory } from './paragraphFactor
 import { createRasterLayout } from './rasterText';
 import { createVectorLayout } from './vectorText';
 
-/** A PDF in progress and the means to lay out text in it. */
+/** An open PDF document with its page geometry and text layout function. */
 export interface Typesetter {
   pdf: PDFKit.PDFDocument;
   geometry: PageGeometry;

@@ -4,13 +4,13 @@ import { findBalancedWidth } from './findBalancedWidth';
 
 const CHARACTER_WITH_MARKS = /.[\u0300-\u036f]*/gu;
 
-export interface WrapOptions {
+interface WrapOptions {
   maxWidth: number;
   isBalanced: boolean;
   measureWidth: (text: string) => number;
 }
 
-export interface WrappedText {
+interface WrappedText {
   lines: string[];
   hasBrokenWord: boolean;
 }
@@ -19,7 +19,7 @@ export interface WrappedText {
 interface Segment {
   text: string;
   width: number;
-  /** Excludes trailing spaces, which need no room at the end of a line. */
+  /** Excludes trailing spaces, which take no width at the end of a line. */
   visibleWidth: number;
 }
 
