@@ -33,10 +33,14 @@ export async function buildPreviewBundle(): Promise<void> {
     const [request] = await Promise.allSettled([
       fetch(`${PREVIEW_URL}dev/browser.bundle?platform=web`),
     ]);
-    if (request.status === 'fulfilled') return request.value.body?.cancel();
+    if (request.status === 'fulfilled') {
+      const body = await request.value.text();
+      if (request.value.ok) return;
+      throw new Error(`The preview bundle failed with status=${request.value.status}: ${body}`);
+    }
     await setTimeout(POLL_INTERVAL_MS);
   }
   throw new Error(
-    `Metro did not answer on port=${METRO_PORT} within timeoutMs=${STARTUP_TIMEOUT_MS}`,
+    `Metro did not respond on port=${METRO_PORT} within timeoutMs=${STARTUP_TIMEOUT_MS}`,
   );
 }

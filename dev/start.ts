@@ -32,7 +32,12 @@ async function startDevelopmentServers(): Promise<void> {
   );
 
   console.log('Building the preview. The first build takes about a minute.');
-  await buildPreviewBundle();
+  try {
+    await buildPreviewBundle();
+  } catch (error) {
+    stopServers(1);
+    throw error;
+  }
   console.log(`\nLastleaf is running at ${PREVIEW_URL}\n`);
   metro.stdout?.pipe(process.stdout);
 }

@@ -1,7 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/firebase/services';
-import { PLAN_MONTH_COUNTS, type Entitlement, type Plan, type PlanId } from '@/domain/entitlement';
+import {
+  NO_ENTITLEMENT,
+  PLAN_MONTH_COUNTS,
+  type Entitlement,
+  type Plan,
+  type PlanId,
+} from '@/domain/entitlement';
 import { BillingError, type BillingService } from '@/services/billing';
 
 /**
@@ -29,7 +35,7 @@ const PLANS: Plan[] = [
 ];
 
 export function createMemoryEntitlementStore(
-  initialEntitlement: Entitlement = { status: 'none', plan: null, currentPeriodEnd: null },
+  initialEntitlement: Entitlement = NO_ENTITLEMENT,
 ): EntitlementStore {
   let entitlement = initialEntitlement;
   return {

@@ -8,10 +8,16 @@ import { createFakeMediaStore, type FakeMediaStore } from './mediaStore';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakeTextRecognizer } from './textRecognizer';
 
-type PlainFakeName =
-  'connectivity' | 'coverCache' | 'createUuid' | 'haptics' | 'systemInterface' | 'textRecognizer';
+type UnextendedServiceName =
+  | 'connectivity'
+  | 'coverCache'
+  | 'createUuid'
+  | 'haptics'
+  | 'screenReader'
+  | 'systemInterface'
+  | 'textRecognizer';
 
-export interface FakeServices extends Pick<Services, PlainFakeName> {
+export interface FakeServices extends Pick<Services, UnextendedServiceName> {
   camera: FakeCamera;
   mediaStore: FakeMediaStore;
   notifications: FakeNotifications;
@@ -37,6 +43,10 @@ export function createFakeServices(
     haptics: { playSuccess: () => recordCall('playSuccessHaptic') },
     mediaStore,
     notifications: createFakeNotifications(conditions),
+    screenReader: {
+      announceMessage: (message) => recordCall(`announceMessage(${message})`),
+      focusElement: () => recordCall('focusElement'),
+    },
     systemCalls,
     systemInterface: {
       hideSplashScreen: () => Promise.resolve(recordCall('hideSplashScreen')),

@@ -1,3 +1,4 @@
+import { ByteQueue } from '@/lib/byteQueue';
 import type { MediaStore } from '@/services/files';
 
 import type { ConditionsStore } from './conditions';
@@ -7,29 +8,19 @@ export interface FakeMediaStore extends MediaStore {
   files: Map<string, Uint8Array>;
 }
 
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
 export function createFakeMediaStore(conditions: ConditionsStore): FakeMediaStore {
   const files = new Map<string, Uint8Array>();
   return {
     files,
     put: async (fileName, chunks) => {
-      const writtenChunks: Uint8Array[] = [];
+      const writtenBytes = new ByteQueue();
       for await (const chunk of chunks) {
         if (conditions.getState().storage === 'full')
           throw new Error('ENOSPC: no space left on device');
-        writtenChunks.push(chunk);
+        writtenBytes.enqueue(chunk);
       }
       const uri = `file:///cache/${fileName}`;
-      files.set(uri, concatenateChunks(writtenChunks));
+      files.set(uri, writtenBytes.dequeueAll());
       return uri;
     },
     get: (uri) => {

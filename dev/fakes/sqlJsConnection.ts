@@ -36,7 +36,7 @@ export function createSqlJsConnection(sqlJs: SqlJsStatic, file?: Uint8Array): Sq
     exportFile: () => {
       const exportedFile = database.export();
       // export() reopens the connection, which resets its pragmas.
-      pragmas.forEach((pragma) => database.run(pragma));
+      pragmas.splice(0).forEach((pragma) => listRows(pragma, []));
       return exportedFile;
     },
   };

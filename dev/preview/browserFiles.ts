@@ -26,7 +26,7 @@ export function createBrowserFilePicker(mediaStore: MediaStore): FilePicker {
       const file = await showFileDialog();
       if (!file) return null;
       const uri = await mediaStore.put(file.name, [new Uint8Array(await file.arrayBuffer())]);
-      return { uri, name: file.name, sizeBytes: file.size };
+      return { uri, sizeBytes: file.size };
     },
   };
 }

@@ -11,7 +11,9 @@ export async function loadSampleShelf(): Promise<void> {
   if (!sampleSize) return;
 
   const connection = await openPersistentSqlConnection();
-  await importJournal(await openDatabase(connection), createSampleJournal(sampleSize));
+  await importJournal(await openDatabase(connection), createSampleJournal(sampleSize), () =>
+    crypto.randomUUID(),
+  );
   connection.close();
   url.searchParams.delete('sampleSize');
   history.replaceState(null, '', url);

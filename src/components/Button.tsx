@@ -9,6 +9,7 @@ import { createThemedStyles, useTheme } from '@/theme/theme';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './AppText';
+import { useIsJustMounted } from './useIsJustMounted';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
 
@@ -28,6 +29,8 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** For a button that can appear under the finger: it ignores the rest of a double tap. */
+  hasActivationDelay?: boolean;
   accessibilityHint?: string | undefined;
 }
 
@@ -39,10 +42,12 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isBusy = false,
+  hasActivationDelay = false,
   accessibilityHint,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isJustMounted = useIsJustMounted(hasActivationDelay);
   const isText = variant === 'text';
   const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
 
@@ -52,7 +57,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       accessibilityHint={accessibilityHint}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || isJustMounted}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,

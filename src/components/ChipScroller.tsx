@@ -1,22 +1,26 @@
 import type { ReactElement, Ref } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
 /** One row of chips that scrolls horizontally and leaves the keyboard open. */
-export function ChipScroller(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+export function ChipScroller({
+  ref,
+  ...rowProps
+}: ViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       scrollsToTop={false}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
+    >
+      <View {...rowProps} style={styles.content} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

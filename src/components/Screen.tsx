@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { layout } from '@/theme/layout';
-import { spacing } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
 import { HeaderBar } from './HeaderBar';
@@ -29,6 +29,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useScreenInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight - viewportHeight > spacing.sm;
 
   return (
     <View style={styles.screen}>
@@ -38,8 +41,11 @@ export function Screen({
         // Lets a hardware keyboard scroll content that has no control.
         focusable
         bottomOffset={footerHeight + spacing.xxl}
+        disableScrollOnKeyboardHide
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={[
           layout.contentColumn,
           styles.content,
@@ -51,7 +57,11 @@ export function Screen({
       {footer && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
-          style={[styles.footer, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.footer,
+            isScrollable && styles.footerEdge,
+            { paddingBottom: insets.bottom },
+          ]}
         >
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -68,6 +78,11 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.gutter, paddingTop: spacing.xs },
-  footer: { backgroundColor: colors.background },
+  footer: {
+    borderTopWidth: sizes.border,
+    borderColor: colors.background,
+    backgroundColor: colors.background,
+  },
+  footerEdge: { borderColor: colors.border },
   footerContent: { gap: spacing.sm, paddingVertical: spacing.sm },
 }));

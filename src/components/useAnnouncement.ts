@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/services/servicesContext';
 
 /** Announces `message` to the screen reader when it appears or changes. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const { screenReader } = useServices();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) screenReader.announceMessage(message);
+  }, [message, screenReader]);
 }

@@ -31,6 +31,7 @@ async function runTransaction<Result>(
 
 /** Runs statements and transactions in call order, so none executes inside another transaction. */
 export function createDatabase(connection: SqlConnection): Database {
+  // Rows are typed, not validated: zod checks each value before it is written.
   const executor = connection as SqlExecutor;
   let queueTail: Promise<unknown> = Promise.resolve();
 

@@ -1,16 +1,13 @@
 import {
   type Feeling,
   feelingLabelSchema,
+  type FeelingWithCount,
   findFeelingByLabel,
   getFeelingKey,
 } from '@/domain/feeling';
 
 import type { Database, SqlExecutor } from './database';
 import { listEndingsWithOnlyFeeling } from './endingQueries';
-
-export interface FeelingWithCount extends Feeling {
-  endingCount: number;
-}
 
 type FeelingRow = Omit<FeelingWithCount, 'isPreset' | 'isHidden'> & {
   isPreset: number;

@@ -24,13 +24,16 @@ export function exportJournal(database: Database): Promise<Journal> {
 export async function planImport(
   executor: SqlExecutor,
   journal: Journal,
+  createUuid: () => string,
 ): Promise<Journal & { counts: ImportCounts }> {
   const existingIds = new Set(await listEndingIds(executor));
   const existingFeelings = await listFeelings(executor);
-  const { feelings, endings } = mergeFeelings(existingFeelings, {
-    feelings: journal.feelings,
-    endings: journal.endings.filter(({ id }) => !existingIds.has(id)),
-  });
+  const newEndings = journal.endings.filter(({ id }) => !existingIds.has(id));
+  const { feelings, endings } = mergeFeelings(
+    existingFeelings,
+    { ...journal, endings: newEndings },
+    createUuid,
+  );
   const counts = {
     newEndingCount: endings.length,
     existingEndingCount: journal.endings.length - endings.length,
@@ -40,9 +43,13 @@ export async function planImport(
 }
 
 /** Adds the endings whose ids are missing, with their feelings, in one transaction. */
-export function importJournal(database: Database, journal: Journal): Promise<ImportCounts> {
+export function importJournal(
+  database: Database,
+  journal: Journal,
+  createUuid: () => string,
+): Promise<ImportCounts> {
   return database.runTransaction(async (transaction) => {
-    const { feelings, endings, counts } = await planImport(transaction, journal);
+    const { feelings, endings, counts } = await planImport(transaction, journal, createUuid);
     // Releases the unique keys first, because two presets may exchange their labels.
     await transaction.execute('UPDATE feelings SET label_key = id');
     await upsertFeelings(transaction, feelings);

@@ -10,6 +10,7 @@ import { keyValueStorage } from './keyValueStorage';
 import { mediaStore } from './mediaStore';
 import { createNotifications } from './notifications';
 import { loadPdfFonts } from './pdfFonts';
+import { screenReader } from './screenReader';
 import { shareSheet } from './shareSheet';
 import { softKeyboard } from './softKeyboard';
 import { openSqlConnection } from './sqlConnection';
@@ -34,6 +35,7 @@ export function createDeviceServices(): DeviceServices {
     mediaStore,
     notifications: createNotifications(),
     openSqlConnection,
+    screenReader,
     shareSheet,
     softKeyboard,
     systemInterface,

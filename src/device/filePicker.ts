@@ -13,7 +13,7 @@ async function pickFile(): Promise<PickedFile | null> {
 
   // An Android document provider can omit asset.size.
   const { size } = await BlobUtil.fs.stat(toFilePath(asset.uri));
-  return { uri: asset.uri, name: asset.name, sizeBytes: size };
+  return { uri: asset.uri, sizeBytes: size };
 }
 
 export const filePicker: FilePicker = { pickFile };

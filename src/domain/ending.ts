@@ -19,6 +19,11 @@ export function normalizeClosingLine(text: string): string {
   return lines.includes('\n') ? lines : lines.trimStart();
 }
 
+/** Converts to UTC with milliseconds, because the shelf sorts instants as strings. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString());
+
 export const endingSchema = z.object({
   id: z.uuid(),
   book: bookSchema,
@@ -32,8 +37,8 @@ export const endingSchema = z.object({
   /** In the order of selection. The first one colors the spine's band. */
   feelingIds: z.array(z.uuid()).min(1).max(MAX_FEELING_COUNT),
   finishedOn: z.iso.date(),
-  savedAt: z.iso.datetime({ precision: 3 }),
-  updatedAt: z.iso.datetime({ precision: 3 }),
+  savedAt: instantSchema,
+  updatedAt: instantSchema,
 });
 export type Ending = z.infer<typeof endingSchema>;
 

@@ -19,3 +19,5 @@ export const entitlementSchema = z.object({
   currentPeriodEnd: z.iso.datetime().nullable(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const NO_ENTITLEMENT: Entitlement = { status: 'none', plan: null, currentPeriodEnd: null };

@@ -26,6 +26,10 @@ export const feelingSchema = z.object({
 });
 export type Feeling = z.infer<typeof feelingSchema>;
 
+export interface FeelingWithCount extends Feeling {
+  endingCount: number;
+}
+
 const PRESET_LABELS = [
   'Haunted',
   'Hopeful',

@@ -21,8 +21,8 @@ export function getYear(date: CalendarDate): string {
 
 // parseISO reads a calendar date as local midnight; new Date(date) would read it as UTC.
 
-/** "28 December 2026" */
-export function formatLongDate(date: CalendarDate): string {
+/** Formats a `CalendarDate`, or the local date of an `Instant`: "28 December 2026". */
+export function formatLongDate(date: string): string {
   return format(parseISO(date), 'd MMMM yyyy');
 }
 

@@ -31,20 +31,21 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
     sheet.close(() => navigation.goBack());
   }
 
-  const signingOut = useMutation({
+  const signOutMutation = useMutation({
     mutationFn: authentication.signOut,
     onSuccess: () => endSession('Signed out'),
   });
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     mutationFn: authentication.deleteAccount,
     onSuccess: () => endSession('Account deleted'),
   });
   const needsSignIn =
-    deletion.error instanceof AuthenticationError && deletion.error.code === 'sign-in-required';
+    deleteMutation.error instanceof AuthenticationError &&
+    deleteMutation.error.code === 'sign-in-required';
 
   function signInAgain(): void {
     sheet.close(() => {
-      deletion.reset();
+      deleteMutation.reset();
       navigation.navigate('SignIn', { email });
     });
   }
@@ -64,8 +65,8 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
           icon={LogOut}
           label="Sign out"
           trailing={null}
-          disabled={signingOut.isPending || signingOut.isSuccess}
-          onPress={signingOut.mutate}
+          disabled={signOutMutation.isPending || signOutMutation.isSuccess}
+          onPress={signOutMutation.mutate}
         />
         <ActionRow
           icon={Trash}
@@ -75,17 +76,17 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
           onPress={sheet.open}
         />
       </RowGroup>
-      <AuthenticationErrorNotice error={signingOut.error} />
+      <AuthenticationErrorNotice error={signOutMutation.error} />
       <Sheet controller={sheet} title="Delete your account?">
         <Confirmation
           message="Your email address and Premium record are erased from our server. This doesn't stop payments: cancel any subscription in your app store first."
           confirmLabel={needsSignIn ? 'Sign in again' : 'Delete my account'}
           confirmVariant={needsSignIn ? 'primary' : 'danger'}
-          isBusy={deletion.isPending}
-          onConfirm={needsSignIn ? signInAgain : deletion.mutate}
+          isBusy={deleteMutation.isPending}
+          onConfirm={needsSignIn ? signInAgain : deleteMutation.mutate}
           onCancel={sheet.close}
         >
-          <AuthenticationErrorNotice error={deletion.error} />
+          <AuthenticationErrorNotice error={deleteMutation.error} />
         </Confirmation>
       </Sheet>
     </Screen>

@@ -17,17 +17,18 @@ import { useServices } from '@/services/servicesContext';
 export function BackupScreen(): ReactElement {
   const services = useServices();
   const database = useDatabase();
-  const picking = useMutation({ mutationFn: () => pickBackup(database, services) });
+  const pickMutation = useMutation({ mutationFn: () => pickBackup(database, services) });
 
-  if (picking.data) return <RestoreView preview={picking.data} onCancel={picking.reset} />;
+  if (pickMutation.data)
+    return <RestoreView preview={pickMutation.data} onCancel={pickMutation.reset} />;
 
   return (
     <Screen
       footer={
-        picking.error && (
+        pickMutation.error && (
           <Notice
             title="This file can't be restored"
-            message={`${describeBackupError(picking.error)} Nothing has changed.`}
+            message={`${describeBackupError(pickMutation.error)} Nothing has changed.`}
           />
         )
       }
@@ -46,8 +47,8 @@ export function BackupScreen(): ReactElement {
         <Button
           variant="secondary"
           label="Choose a backup file"
-          isBusy={picking.isPending}
-          onPress={picking.mutate}
+          isBusy={pickMutation.isPending}
+          onPress={pickMutation.mutate}
         />
       </BackupCard>
     </Screen>

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 
@@ -62,8 +63,16 @@ export function ConfirmBookScreen({
           illustration={<IconTile icon={CloudOff} />}
           title="Can't reach the book catalogue"
           message="You can keep this ending now and find its cover later."
-        />
-        <FullTextStatus lookup={lookup} />
+        >
+          {lookup.fullTextStatus === 'timed-out' && (
+            <Button
+              variant="secondary"
+              icon={Hourglass}
+              label="Search longer"
+              onPress={lookup.startLongSearch}
+            />
+          )}
+        </MessageView>
       </Screen>
     );
   }

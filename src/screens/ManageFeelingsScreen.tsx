@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useSheet } from '@/components/sheet/useSheet';
-import type { FeelingWithCount } from '@/database/feelings';
+import type { FeelingWithCount } from '@/domain/feeling';
 import { DeleteFeelingPrompt } from '@/features/feelings/DeleteFeelingPrompt';
 import { EditFeelingForm } from '@/features/feelings/EditFeelingForm';
 import { FeelingRow } from '@/features/feelings/FeelingRow';

@@ -1,4 +1,5 @@
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { type ComponentType, type ReactElement, useRef, useState } from 'react';
 
 import { showToast } from '@/components/Toast';
 import type { Account } from '@/domain/account';
@@ -23,9 +24,17 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const accountStore = useAccountStore();
   const [step, setStep] = useState<SignInStep>({ name: 'email', email: route.params?.email ?? '' });
   const Step = STEP_COMPONENTS[step.name];
+  const hasSignedInRef = useRef(false);
+
+  // Back returns to the first step before it leaves the screen.
+  usePreventRemove(step.name !== 'email', ({ data: { action } }) => {
+    if (hasSignedInRef.current || !navigation.isFocused()) navigation.dispatch(action);
+    else setStep({ ...step, name: 'email' });
+  });
 
   async function signIn(request: () => Promise<Account>): Promise<void> {
-    accountStore.setState({ account: await request(), cachedEntitlement: null });
+    accountStore.setState({ account: await request() });
+    hasSignedInRef.current = true;
     showToast('Signed in');
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -6,15 +6,14 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { useSchemaForm } from '@/components/useSchemaForm';
-import { bookFieldsSchema } from '@/domain/book';
 import { BookFieldInputs } from '@/features/lookup/BookFieldInputs';
-import { createTypedQuery } from '@/features/lookup/lookupQueries';
+import { createTypedQuery, typedQuerySchema } from '@/features/lookup/lookupQueries';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function TypeTitleScreen({ navigation, route }: RootScreenProps<'TypeTitle'>): ReactElement {
   const { context } = route.params;
   const form = useSchemaForm({
-    schema: bookFieldsSchema,
+    schema: typedQuerySchema,
     defaultValues: { title: '', author: '' },
     onSubmit: (fields) => {
       Keyboard.dismiss();

@@ -30,7 +30,6 @@ export interface ShareSheet {
 export interface PickedFile {
   /** The URI of a temporary copy; removing it leaves the reader's file intact. */
   uri: string;
-  name: string;
   sizeBytes: number;
 }
 

@@ -5,7 +5,7 @@ export interface TitleQuery {
   author?: string | undefined;
 }
 
-export type CoverSize = 'M' | 'L';
+type CoverSize = 'M' | 'L';
 
 /**
  * Each search resolves to at most five matches and rejects with `CatalogueError` when the

@@ -7,6 +7,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { Notifications } from './notifications';
 import type { OpenLibraryClient } from './openLibrary';
 import type { PdfFonts } from './pdfFonts';
+import type { ScreenReader } from './screenReader';
 import type { SoftKeyboard } from './softKeyboard';
 import type { SqlConnection } from './sqlConnection';
 import type { Connectivity, CoverCache, Haptics, SystemInterface } from './system';
@@ -29,6 +30,7 @@ export interface Services {
   notifications: Notifications;
   openLibrary: OpenLibraryClient;
   openSqlConnection: () => Promise<SqlConnection>;
+  screenReader: ScreenReader;
   shareSheet: ShareSheet;
   softKeyboard: SoftKeyboard;
   systemInterface: SystemInterface;

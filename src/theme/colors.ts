@@ -39,4 +39,4 @@ const lightColors: Colors = {
 export const COLORS: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };
 
 /** Opaque enough that dark-scheme text keeps a 4.5:1 contrast above a white page. */
-export const CAMERA_OVERLAY_COLOR = 'rgba(17, 15, 13, 0.86)';
+export const CAMERA_OVERLAY_COLOR = 'rgba(17, 15, 13, 0.92)';

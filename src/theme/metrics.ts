@@ -9,11 +9,19 @@ export const spacing = {
   xxl: 32,
 } as const;
 
-export const radii = { book: 4, tile: 12, field: 14, card: 18, sheet: 30, pill: 999 } as const;
+export const radii = {
+  spine: 2,
+  book: 4,
+  tile: 12,
+  field: 14,
+  card: 18,
+  sheet: 30,
+  pill: 999,
+} as const;
 
 export const sizes = {
   border: 1,
-  focusBorder: 2,
+  highlightBorder: 2,
   feelingDot: 7,
   iconSmall: 16,
   icon: 20,

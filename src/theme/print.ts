@@ -26,3 +26,6 @@ export const CLOSING_LINE_FONT_SIZES = {
   unbrokenMinimum: 10,
   minimum: 8,
 } as const;
+
+/** The longest closing line that is set at the `short` size. */
+export const MAX_SHORT_LINE_LENGTH = 120;

@@ -18,7 +18,6 @@ export const spineColors = {
   accentHighlight: '#fbeec2',
   accentShade: '#b8924a',
   text: '#f1dfb4',
-  textShadow: 'rgba(0, 0, 0, 0.45)',
   highlight: '#ffffff',
   shade: '#000000',
   hingeHighlight: 'rgba(255, 255, 255, 0.2)',

@@ -11,15 +11,18 @@ export const fonts = {
   mono: 'GeistMono-Medium',
 } as const;
 
+/** A smaller ratio of line height to font size clips Literata's descenders on Android. */
+export const MIN_SERIF_LINE_HEIGHT_RATIO = 1.34;
+
 export const typography = {
   screenTitle: {
     fontFamily: fonts.serifSemiBold,
     fontSize: 32,
-    lineHeight: 40,
+    lineHeight: 43,
     letterSpacing: -0.5,
   },
-  heading: { fontFamily: fonts.serifSemiBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
-  bookTitle: { fontFamily: fonts.serifSemiBold, fontSize: 17, lineHeight: 22 },
+  heading: { fontFamily: fonts.serifSemiBold, fontSize: 22, lineHeight: 30, letterSpacing: -0.2 },
+  bookTitle: { fontFamily: fonts.serifSemiBold, fontSize: 17, lineHeight: 23 },
   spineTitle: { fontFamily: fonts.serifSemiBold, fontSize: 12.5, lineHeight: 15 },
   editor: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 37 },
   closingLineLarge: { fontFamily: fonts.serif, fontSize: 28, lineHeight: 40 },

@@ -47,6 +47,15 @@ describe('sign-in by code', () => {
     expect(services.authentication.sendSignInCode).toHaveBeenCalledTimes(2);
   });
 
+  it('returns to the address on Back', async () => {
+    await renderSignIn();
+    await signInWithCode('48');
+
+    await pressButtons('Back');
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(ACCOUNT.email);
+  });
+
   it('rejects a malformed address without a request', async () => {
     const { services } = await renderSignIn();
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { encodeBackup } from '@/features/backup/backupFile';
 
@@ -13,7 +13,7 @@ const BACKUP_OF_600 = encodeBackup(createSampleJournal(600), new Date());
 
 async function pickFile({ services }, bytes: Uint8Array, sizeBytes = bytes.length) {
   const uri = await services.mediaStore.put('picked.json', [bytes]);
-  services.filePicker.pickFile.mockResolvedValueOnce({ uri, name: 'picked.json', sizeBytes });
+  services.filePicker.pickFile.mockResolvedValueOnce({ uri, sizeBytes });
   await pressButtons('Choose a backup file');
 }
 
@@ -42,9 +42,15 @@ describe('backup', () => {
   });
 
   it('records no date when the share sheet is dismissed', async () => {
-    await renderApp({ endings: [buildEnding()], conditions: { sharing: 'dismissed' } });
+    const { services } = await renderApp({
+      endings: [buildEnding()],
+      conditions: { sharing: 'dismissed' },
+    });
+    const shareFile = jest.spyOn(services.shareSheet, 'shareFile');
 
-    await pressButtons(...OPEN_BACKUP, 'Save a backup', 'Back');
+    await pressButtons(...OPEN_BACKUP, 'Save a backup');
+    await waitFor(() => expect(shareFile).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Save a backup', busy: false });
 
     expect(screen.getByText('Never backed up')).toBeVisible();
   });

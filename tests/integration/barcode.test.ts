@@ -85,6 +85,17 @@ describe('Scan Barcode', () => {
     });
   });
 
+  it('does not rescan the same book right after Back', async () => {
+    const phone = await renderApp();
+    await scanBarcode(phone, BOOK_BARCODE);
+    await findMatch();
+    await pressButtons('Back');
+
+    await showCodes(phone, BOOK_BARCODE);
+
+    expect(screen.getByText('Point at the barcode')).toBeVisible();
+  });
+
   it('keeps an unmatched ISBN on the manual entry', async () => {
     const phone = await renderApp();
 

@@ -106,6 +106,14 @@ describe('drafts', () => {
     expect(await phone.readDrafts()).toEqual([]);
   });
 
+  it('offers the draft on the shelf after Finish later', async () => {
+    await renderDraft('And the lamp');
+
+    await pressButtons('Back', 'Finish later');
+
+    await expectOfferedDraft('First', 'And the lamp');
+  });
+
   it('keeps the text on Keep writing', async () => {
     await renderDraft('And the lamp');
 

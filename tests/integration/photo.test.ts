@@ -8,6 +8,7 @@ import {
   pressButtons,
   saveToShelf,
   selectFeelings,
+  waitForSheetToClose,
   waitForShelf,
 } from './support/actions';
 import { catalogueServer, SHORT_LOOKUP_TIMEOUT_MS } from './support/catalogueServer';
@@ -73,6 +74,19 @@ describe('page draft', () => {
     await pressButtons('Continue');
 
     await expectClosingLine(LAST_LINES);
+  });
+
+  it('survives another lookup that the reminder starts', async () => {
+    const phone = await renderApp();
+    await photographPage(phone);
+    await pressButtons('Type title');
+
+    phone.services.notifications.pressNotification();
+    await pressButtons(/^Type title, /);
+    await waitForSheetToClose();
+    await pressButtons('Back');
+
+    expect(await screen.findByText('The last lines from your photo are waiting.')).toBeVisible();
   });
 
   it('survives typing the title instead', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { BillingError } from '@/services/billing';
@@ -53,10 +53,12 @@ describe('Premium', () => {
   });
 
   it('shows no error when the checkout is cancelled', async () => {
-    await renderPremium('none', 'cancel');
+    const { services } = await renderPremium('none', 'cancel');
+    const purchase = jest.spyOn(services.billing, 'purchase');
 
     await pressButtons('Subscribe');
-    await pressControl('radio', /^Monthly/);
+    await waitFor(() => expect(purchase).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Subscribe', busy: false });
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
@@ -77,6 +79,18 @@ describe('Premium', () => {
     await pressButtons('Retry');
 
     expect(await screen.findByText('$14.99')).toBeVisible();
+  });
+
+  it('offers Retry instead of Subscribe when the entitlement check fails', async () => {
+    const { services } = await renderApp(buildSignedInOptions('none'));
+    jest
+      .spyOn(services.billing, 'getEntitlement')
+      .mockRejectedValue(new BillingError('unreachable'));
+
+    await pressButtons(...OPEN_PREMIUM);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Subscribe' })).not.toBeOnTheScreen();
   });
 
   it('restores a subscription while the store is unavailable', async () => {

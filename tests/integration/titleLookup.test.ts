@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildEnding } from '../support/builders';
 import {
@@ -40,6 +40,7 @@ describe('Type Title', () => {
 
   it.each([
     ['   ', "Enter the book's title"],
+    ['978-0-14-143951-9', /That ISBN doesn't add up/],
     ['a'.repeat(302), '2 characters over the limit of 300'],
   ])('explains an invalid title (case %#)', async (title, expectedMessage) => {
     await renderApp();
@@ -135,8 +136,11 @@ describe('Confirm Book', () => {
     await pressButtons('Search');
     await findMatch();
 
-    resolveFirstSearch([]);
-    await new Promise((resolve) => setTimeout(resolve, 100));
+    await act(async () => {
+      resolveFirstSearch([]);
+      // TanStack Query notifies its observers in a later task.
+      await new Promise((resolve) => setTimeout(resolve));
+    });
 
     expect(screen.getByRole('button', { name: MATCH })).toBeVisible();
   });

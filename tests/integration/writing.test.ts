@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { buildEnding } from '../support/builders';
 import {
@@ -102,25 +102,21 @@ describe('writing space', () => {
   it('re-renders neither the shelf nor the feeling picker on a keystroke', async () => {
     await renderEditor({ endings: [buildEnding()] });
     // React passes a new props object to an element each time that its parent renders it.
-    const listProps = () =>
-      [
-        screen.getByRole('checkbox', { name: 'Haunted' }),
-        screen.getByText('How did it leave you?'),
-        screen.getByLabelText(/^The Lamp, Ada Wren/, INCLUDE_HIDDEN),
-        screen.getByText('Shelf', INCLUDE_HIDDEN),
-        screen.getByLabelText('Closing line'),
-      ].map(({ props }) => props);
-    const propsBefore = listProps();
+    const elements = {
+      feelingChip: screen.getByRole('checkbox', { name: 'Haunted' }),
+      feelingPicker: screen.getByText('How did it leave you?'),
+      shelfBook: screen.getByLabelText(/^The Lamp, Ada Wren/, INCLUDE_HIDDEN),
+      shelfHeader: screen.getByText('Shelf', INCLUDE_HIDDEN),
+      closingLine: screen.getByLabelText('Closing line'),
+    };
+    const propsBefore = Object.values(elements).map(({ props }) => props);
 
-    await user.type(screen.getByLabelText('Closing line'), 'And the');
+    await user.type(elements.closingLine, 'And the');
 
-    expect(listProps().map((props, index) => props !== propsBefore[index])).toEqual([
-      false,
-      false,
-      false,
-      false,
-      true,
-    ]);
+    const renderedNames = Object.keys(elements).filter(
+      (name, index) => elements[name].props !== propsBefore[index],
+    );
+    expect(renderedNames).toEqual(['closingLine']);
   });
 });
 
@@ -157,13 +153,12 @@ describe('Save', () => {
   });
 
   it('announces the save', async () => {
-    await renderEditor();
+    const { services } = await renderEditor();
     await writeEnding();
-    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
     await saveToShelf();
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Ending saved');
+    expect(services.systemCalls.getState()).toContain('announceMessage(Ending saved)');
   });
 
   it('keeps the text when the disk is full', async () => {
@@ -188,37 +183,5 @@ describe('Save', () => {
     await pressButtons('Retry');
 
     await expectShelfTitles(['New']);
-  });
-});
-
-describe('Change', () => {
-  it('corrects the title and author', async () => {
-    await renderApp({ endings: [buildEnding()] });
-    await pressButtons(/^The Lamp/, 'Edit', 'Change');
-
-    await fillField('Title', 'The Lantern');
-    await fillField('Author', 'A. Wren');
-    await pressButtons('Done');
-    await waitForSheetToClose();
-    await pressButtons('Save');
-
-    expect(await screen.findByRole('heading', { name: 'The Lantern' })).toBeVisible();
-    expect(screen.getByText('A. Wren')).toBeVisible();
-  });
-
-  it('attaches a cover through a new lookup, keeping the unsaved line', async () => {
-    const phone = await renderApp({
-      endings: [buildEnding({ title: 'the hobbit', author: null })],
-    });
-    await pressButtons(/^the hobbit/, 'Edit');
-    await fillField('Closing line', 'Edited.');
-
-    await pressButtons('Change', 'Find its cover', /^The Hobbit,/, 'Save');
-    await screen.findByRole('button', { name: 'Edit' });
-
-    const { endings } = await phone.readJournal();
-    expect(endings).toMatchObject([
-      { closingLine: 'Edited.', book: { title: 'The Hobbit', coverId: expect.any(Number) } },
-    ]);
   });
 });

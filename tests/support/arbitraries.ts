@@ -17,7 +17,7 @@ export const labelArbitrary = fc.constantFrom(
   '物の哀れ',
 );
 
-const AWKWARD_TEXTS = [
+const EDGE_CASE_TEXTS = [
   "'); DROP TABLE endings; --",
   '{"a":1}',
   '[1]',
@@ -31,7 +31,7 @@ function createTextArbitrary(schema) {
   return fc
     .oneof(
       fc.string({ unit: 'grapheme', maxLength: 40 }),
-      fc.constantFrom(...AWKWARD_TEXTS, 'a\n\n  b'),
+      fc.constantFrom(...EDGE_CASE_TEXTS, 'a\n\n  b'),
     )
     .map((text) => schema.safeParse(text).data)
     .filter((text) => text !== undefined);

@@ -2,7 +2,7 @@ import type { Book } from '@/domain/book';
 import { type Draft, draftSchema, type Ending } from '@/domain/ending';
 import { type Feeling, PRESET_FEELINGS } from '@/domain/feeling';
 
-export const [HAUNTED, HOPEFUL, HEARTBROKEN, PEACEFUL] = PRESET_FEELINGS.map(({ id }) => id);
+export const [HAUNTED, HOPEFUL] = PRESET_FEELINGS.map(({ id }) => id);
 
 let idCount = 0;
 

@@ -5,6 +5,7 @@ import { openDatabase } from '@/database/openDatabase';
 import type { Journal } from '@/domain/journal';
 
 import { createSqlJsConnection } from '../../dev/fakes/sqlJsConnection';
+import { createId } from './builders';
 
 export async function createConnection(file?: Uint8Array) {
   return createSqlJsConnection(await initSqlJs(), file);
@@ -14,6 +15,6 @@ export async function createConnection(file?: Uint8Array) {
 export async function createTestDatabase({ feelings = [], endings = [] }: Partial<Journal> = {}) {
   const connection = await createConnection();
   const database = await openDatabase(connection);
-  await importJournal(database, { feelings, endings });
+  await importJournal(database, { feelings, endings }, createId);
   return { connection, database };
 }

@@ -9,7 +9,7 @@ export interface Bounds {
   bottom: number;
 }
 
-export interface PdfLine extends Bounds {
+interface PdfLine extends Bounds {
   text: string;
   fontSize: number;
 }

@@ -1,12 +1,5 @@
+import { AbortError } from '@/lib/abortError';
 import { CatalogueError } from '@/services/openLibrary';
-
-class AbortError extends Error {
-  override name = 'AbortError';
-
-  constructor() {
-    super('Open Library request was aborted by callerSignal');
-  }
-}
 
 /**
  * Runs `operation` with a signal that aborts when it settles, after `timeoutMs`, or when

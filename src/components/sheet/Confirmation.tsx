@@ -9,6 +9,7 @@ interface ConfirmationProps {
   confirmLabel: string;
   confirmVariant?: ButtonVariant;
   cancelLabel?: string;
+  alternative?: { label: string; onPress: () => void } | undefined;
   isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -22,6 +23,7 @@ export function Confirmation({
   confirmLabel,
   confirmVariant = 'danger',
   cancelLabel = 'Cancel',
+  alternative,
   isBusy = false,
   onConfirm,
   onCancel,
@@ -32,7 +34,14 @@ export function Confirmation({
       <AppText color="textSecondary">{message}</AppText>
       {children}
       <Stack gap="sm">
-        <Button variant={confirmVariant} label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+        <Button
+          variant={confirmVariant}
+          label={confirmLabel}
+          isBusy={isBusy}
+          hasActivationDelay
+          onPress={onConfirm}
+        />
+        {alternative && <Button variant="secondary" {...alternative} />}
         <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
       </Stack>
     </>

@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 
+import { useServices } from '@/services/servicesContext';
 import { layout } from '@/theme/layout';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
@@ -27,6 +28,15 @@ export function SheetPanel({ controller, title, children }: SheetProps): ReactEl
   const insets = useScreenInsets();
   const { dragGesture, scrimStyle, panelStyle, measurePanel } = useSheetMotion(controller);
 
+  const { screenReader } = useServices();
+  const titleRef = useRef<View>(null);
+  const isOpen = controller.phase === 'open';
+
+  // The system returns the focus to the opener when the modal closes.
+  useEffect(() => {
+    if (isOpen && titleRef.current) screenReader.focusElement(titleRef.current);
+  }, [isOpen, title, screenReader]);
+
   useEffect(() => {
     useVisibleSheetCount.setState((count) => count + 1);
     return () => useVisibleSheetCount.setState((count) => count - 1);
@@ -47,9 +57,11 @@ export function SheetPanel({ controller, title, children }: SheetProps): ReactEl
         <GestureDetector gesture={dragGesture}>
           <View style={styles.header}>
             <View style={styles.handle} />
-            <AppText role="heading" variant="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-              {title}
-            </AppText>
+            <View ref={titleRef} accessible role="heading">
+              <AppText variant="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+                {title}
+              </AppText>
+            </View>
           </View>
         </GestureDetector>
         <ScrollView
@@ -63,6 +75,7 @@ export function SheetPanel({ controller, title, children }: SheetProps): ReactEl
       <Pressable
         role="button"
         aria-label="Dismiss"
+        disabled={!isOpen}
         onPress={() => controller.close()}
         style={[layout.grow, { minHeight: insets.top + sizes.touchTarget }]}
       />

@@ -21,7 +21,7 @@ import type { SignInStepProps } from './signInStep';
 
 export function CodeStep({ email, onChangeStep, signIn }: SignInStepProps): ReactElement {
   const { authentication } = useServices();
-  const verification = useMutation({
+  const signInMutation = useMutation({
     mutationFn: (code: string) => signIn(() => authentication.signInWithCode(email, code)),
     // The number pad has no return key, and it would cover the error.
     onError: () => Keyboard.dismiss(),
@@ -29,14 +29,14 @@ export function CodeStep({ email, onChangeStep, signIn }: SignInStepProps): Reac
   const { control, reset, submitForm } = useSchemaForm({
     schema: z.object({ code: signInCodeSchema }),
     defaultValues: { code: '' },
-    isBusy: verification.isPending,
-    onSubmit: ({ code }) => verification.mutate(code),
+    isBusy: signInMutation.isPending,
+    onSubmit: ({ code }) => signInMutation.mutate(code),
   });
-  const resending = useMutation({
+  const resendMutation = useMutation({
     mutationFn: () => authentication.sendSignInCode(email),
     onMutate: () => {
       Keyboard.dismiss();
-      verification.reset();
+      signInMutation.reset();
     },
     onSuccess: () => {
       reset();
@@ -52,7 +52,7 @@ export function CodeStep({ email, onChangeStep, signIn }: SignInStepProps): Reac
 
   return (
     <Screen
-      footer={<Button label="Sign in" isBusy={verification.isPending} onPress={submitForm} />}
+      footer={<Button label="Sign in" isBusy={signInMutation.isPending} onPress={submitForm} />}
     >
       <ScreenTitle
         title="Check your email"
@@ -73,8 +73,8 @@ export function CodeStep({ email, onChangeStep, signIn }: SignInStepProps): Reac
           <Button
             variant="text"
             label="Send a new code"
-            isBusy={resending.isPending}
-            onPress={resending.mutate}
+            isBusy={resendMutation.isPending}
+            onPress={resendMutation.mutate}
           />
           <Button
             variant="text"
@@ -83,7 +83,7 @@ export function CodeStep({ email, onChangeStep, signIn }: SignInStepProps): Reac
           />
         </View>
       </View>
-      <AuthenticationErrorNotice error={verification.error ?? resending.error} />
+      <AuthenticationErrorNotice error={signInMutation.error ?? resendMutation.error} />
     </Screen>
   );
 }

@@ -19,22 +19,26 @@ export function CreateAccountStep({
   signIn,
 }: SignInStepProps): ReactElement {
   const { authentication } = useServices();
-  const creation = useMutation({
+  const createMutation = useMutation({
     mutationFn: ({ email, password }: Credentials) =>
       signIn(() => authentication.createAccount(email, password)),
   });
   const form = useSchemaForm({
     schema: z.object({ email: emailSchema, password: newPasswordSchema }),
     defaultValues: { email: initialEmail, password: '' },
-    isBusy: creation.isPending,
-    onSubmit: creation.mutate,
+    isBusy: createMutation.isPending,
+    onSubmit: createMutation.mutate,
   });
 
   return (
     <Screen
       footer={
         <>
-          <Button label="Create account" isBusy={creation.isPending} onPress={form.submitForm} />
+          <Button
+            label="Create account"
+            isBusy={createMutation.isPending}
+            onPress={form.submitForm}
+          />
           <Button
             variant="text"
             label="I already have an account"
@@ -48,7 +52,7 @@ export function CreateAccountStep({
         subtitle="It holds your subscription and nothing else."
       />
       <PasswordFields form={form} isNewPassword />
-      <AuthenticationErrorNotice error={creation.error} />
+      <AuthenticationErrorNotice error={createMutation.error} />
     </Screen>
   );
 }

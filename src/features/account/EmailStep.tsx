@@ -15,20 +15,24 @@ import { EMAIL_FIELD_PROPS, type SignInStepProps } from './signInStep';
 
 export function EmailStep({ email: initialEmail, onChangeStep }: SignInStepProps): ReactElement {
   const { authentication } = useServices();
-  const sending = useMutation({ mutationFn: authentication.sendSignInCode });
+  const sendCodeMutation = useMutation({ mutationFn: authentication.sendSignInCode });
   const { control, getValues, submitForm } = useSchemaForm({
     schema: z.object({ email: emailSchema }),
     defaultValues: { email: initialEmail },
-    isBusy: sending.isPending,
+    isBusy: sendCodeMutation.isPending,
     onSubmit: ({ email }) =>
-      sending.mutate(email, { onSuccess: () => onChangeStep({ name: 'code', email }) }),
+      sendCodeMutation.mutate(email, { onSuccess: () => onChangeStep({ name: 'code', email }) }),
   });
 
   return (
     <Screen
       footer={
         <>
-          <Button label="Email me a code" isBusy={sending.isPending} onPress={submitForm} />
+          <Button
+            label="Email me a code"
+            isBusy={sendCodeMutation.isPending}
+            onPress={submitForm}
+          />
           <Button
             variant="text"
             label="Use a password instead"
@@ -48,7 +52,7 @@ export function EmailStep({ email: initialEmail, onChangeStep }: SignInStepProps
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
-      <AuthenticationErrorNotice error={sending.error} />
+      <AuthenticationErrorNotice error={sendCodeMutation.error} />
     </Screen>
   );
 }

@@ -21,19 +21,19 @@ export function PasswordStep({
   signIn,
 }: SignInStepProps): ReactElement {
   const { authentication } = useServices();
-  const signingIn = useMutation({
+  const signInMutation = useMutation({
     mutationFn: ({ email, password }: Credentials) =>
       signIn(() => authentication.signInWithPassword(email, password)),
   });
-  const resetting = useMutation({
+  const resetMutation = useMutation({
     mutationFn: authentication.sendPasswordReset,
-    onMutate: signingIn.reset,
+    onMutate: signInMutation.reset,
   });
   const form = useSchemaForm({
     schema: z.object({ email: emailSchema, password: passwordSchema }),
     defaultValues: { email: initialEmail, password: '' },
-    isBusy: signingIn.isPending,
-    onSubmit: signingIn.mutate,
+    isBusy: signInMutation.isPending,
+    onSubmit: signInMutation.mutate,
   });
   const openStep = (name: SignInStep['name']): void =>
     onChangeStep({ name, email: form.getValues('email') });
@@ -41,14 +41,15 @@ export function PasswordStep({
   function requestReset(): void {
     const email = emailSchema.safeParse(form.getValues('email')).data;
     if (email === undefined) void form.trigger('email', { shouldFocus: true });
-    else resetting.mutate(email, { onSuccess: () => onChangeStep({ name: 'reset-sent', email }) });
+    else
+      resetMutation.mutate(email, { onSuccess: () => onChangeStep({ name: 'reset-sent', email }) });
   }
 
   return (
     <Screen
       footer={
         <>
-          <Button label="Sign in" isBusy={signingIn.isPending} onPress={form.submitForm} />
+          <Button label="Sign in" isBusy={signInMutation.isPending} onPress={form.submitForm} />
           <Button
             variant="text"
             label="Email me a code instead"
@@ -59,12 +60,12 @@ export function PasswordStep({
     >
       <ScreenTitle title="Sign in" subtitle="With your email address and password." />
       <PasswordFields form={form} isNewPassword={false} />
-      <AuthenticationErrorNotice error={signingIn.error ?? resetting.error} />
+      <AuthenticationErrorNotice error={signInMutation.error ?? resetMutation.error} />
       <View style={layout.spread}>
         <Button
           variant="text"
           label="Forgot password?"
-          isBusy={resetting.isPending}
+          isBusy={resetMutation.isPending}
           onPress={requestReset}
         />
         <Button

@@ -16,6 +16,7 @@ import { useJournalMutation } from '@/database/journalHooks';
 import { formatLongDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import type { RootNavigation } from '@/navigation/types';
+import { useServices } from '@/services/servicesContext';
 
 import type { RestorePreview } from './backupTransfer';
 
@@ -30,17 +31,20 @@ export function RestoreView({
   onCancel,
 }: RestoreViewProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const restoration = useJournalMutation((database) => importJournal(database, backup));
+  const { createUuid } = useServices();
+  const restoreMutation = useJournalMutation((database) =>
+    importJournal(database, backup, createUuid),
+  );
   const hasNewContent = counts.newEndingCount + counts.newFeelingCount > 0;
   const title = hasNewContent ? 'Restore this backup?' : 'Nothing to restore';
   useAnnouncement(title);
 
-  if (restoration.isSuccess) {
+  if (restoreMutation.isSuccess) {
     return (
       <Screen footer={<Button label="See your shelf" onPress={() => navigation.popTo('Shelf')} />}>
         <MessageView
           illustration={<IconTile icon={CircleCheck} />}
-          title={`${formatCount(restoration.data.newEndingCount, 'ending')} restored`}
+          title={`${formatCount(restoreMutation.data.newEndingCount, 'ending')} restored`}
           message="Everything is back on your shelf, with its dates and feelings."
         />
       </Screen>
@@ -52,12 +56,16 @@ export function RestoreView({
       footer={
         <>
           {hasNewContent && (
-            <Button label="Restore" isBusy={restoration.isPending} onPress={restoration.mutate} />
+            <Button
+              label="Restore"
+              isBusy={restoreMutation.isPending}
+              onPress={restoreMutation.mutate}
+            />
           )}
           <Button
             variant="secondary"
             label={hasNewContent ? 'Cancel' : 'Done'}
-            isDisabled={restoration.isPending}
+            isDisabled={restoreMutation.isPending}
             onPress={onCancel}
           />
         </>
@@ -72,7 +80,9 @@ export function RestoreView({
         />
         <InfoRow label="Feelings to add" value={counts.newFeelingCount.toLocaleString('en')} />
       </RowGroup>
-      {restoration.isError && <WriteErrorNotice title="Couldn't restore. Nothing has changed" />}
+      {restoreMutation.isError && (
+        <WriteErrorNotice title="Couldn't restore. Nothing has changed" />
+      )}
     </Screen>
   );
 }

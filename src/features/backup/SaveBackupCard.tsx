@@ -20,7 +20,7 @@ export function SaveBackupCard(): ReactElement {
   const database = useDatabase();
   const settingsStore = useSettingsStore();
   const endingCount = useEndingSummaries().data?.length ?? 0;
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: () => shareBackup(database, services),
     onSuccess: (outcome) => {
       if (outcome === 'dismissed') return;
@@ -40,12 +40,12 @@ export function SaveBackupCard(): ReactElement {
           : `One file holds your ${formatCount(endingCount, 'ending')}. Anyone who has it can read it, so keep it somewhere private.`
       }
     >
-      {sharing.isError && <WriteErrorNotice title="Couldn't share the backup" />}
+      {shareMutation.isError && <WriteErrorNotice title="Couldn't share the backup" />}
       <Button
         label="Save a backup"
         isDisabled={endingCount === 0}
-        isBusy={sharing.isPending}
-        onPress={sharing.mutate}
+        isBusy={shareMutation.isPending}
+        onPress={shareMutation.mutate}
       />
     </BackupCard>
   );

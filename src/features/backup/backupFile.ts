@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { endingSchema } from '@/domain/ending';
+import { endingSchema, instantSchema } from '@/domain/ending';
 import { feelingSchema } from '@/domain/feeling';
 import type { Journal } from '@/domain/journal';
 import { hasDuplicates } from '@/lib/arrays';
@@ -12,7 +12,7 @@ const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int
 
 const backupSchema = z
   .object({
-    exportedAt: z.iso.datetime(),
+    exportedAt: instantSchema,
     feelings: z.array(feelingSchema),
     endings: z.array(endingSchema),
   })

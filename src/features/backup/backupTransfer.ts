@@ -25,14 +25,14 @@ export async function shareBackup(
 /** Reads and validates the file that the reader picks. Resolves to null if they pick none. */
 export async function pickBackup(
   database: Database,
-  { filePicker, mediaStore }: Services,
+  { createUuid, filePicker, mediaStore }: Services,
 ): Promise<RestorePreview | null> {
   const file = await filePicker.pickFile();
   if (file === null) return null;
   try {
     if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) throw new BackupError({ code: 'too-large' });
     const backup = decodeBackup(await mediaStore.get(file.uri));
-    const { counts } = await planImport(database, backup);
+    const { counts } = await planImport(database, backup, createUuid);
     return { backup, counts };
   } finally {
     await mediaStore.remove(file.uri);

@@ -4,7 +4,7 @@ const PROBLEM_MESSAGES = {
   'too-large': 'It is over 50 MB, which is more than a Lastleaf backup can be.',
   empty: 'It is empty. It may not have finished downloading.',
   'not-utf-8': "It isn't a Lastleaf backup, or it was saved again in an encoding other than UTF-8.",
-  truncated: 'It is incomplete or damaged. It may not have finished downloading.',
+  truncated: 'It is incomplete or damaged, perhaps by an unfinished download or an edit.',
   foreign: "It isn't a Lastleaf backup.",
   'newer-version': 'It was made by a newer version of Lastleaf. Update the app, then try again.',
 };
@@ -21,6 +21,7 @@ const FIELD_NAMES: Record<PropertyKey, string> = {
 };
 
 function describeInvalidContent([collection, index, ...fieldPath]: PropertyKey[]): string {
+  if (collection === 'exportedAt') return 'Its backup date is missing or invalid.';
   if (typeof index !== 'number') return 'Part of it is missing or repeated.';
   const item = `${collection === 'endings' ? 'Ending' : 'Feeling'} ${index + 1}`;
   const fieldName = fieldPath.map((key) => FIELD_NAMES[key]).find(Boolean);

@@ -5,6 +5,7 @@ import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 
 import { HeaderBar } from '@/components/HeaderBar';
 import { IconButton } from '@/components/IconButton';
+import { useVisibleSheetCount } from '@/components/sheet/useSheet';
 import { useScreenInsets } from '@/components/useScreenInsets';
 import { useIsForeground } from '@/lib/useIsForeground';
 import type { CameraViewProps } from '@/services/camera';
@@ -37,7 +38,8 @@ export function CameraScreen({
   const { access, recheckAccess } = useCameraAccess();
   const insets = useScreenInsets();
   const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isUnderSheet = useVisibleSheetCount() > 0;
+  const isActive = useIsForeground() && isFocused && !isUnderSheet;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasSessionFailed, setHasSessionFailed] = useState(false);
 

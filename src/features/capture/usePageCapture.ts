@@ -40,7 +40,7 @@ export function usePageCapture(cameraRef: RefObject<PhotoViewHandle | null>): Pa
   const { mediaStore, textRecognizer } = useServices();
 
   // A mutation runs to its end after the screen closes, so the photo is deleted in that case too.
-  const recognition = useMutation({
+  const captureMutation = useMutation({
     mutationFn: async (): Promise<LastPage> => {
       if (!cameraRef.current) throw new Error('cameraRef is not attached to a PhotoView');
       const photoUri = await cameraRef.current.takePhoto();
@@ -53,7 +53,7 @@ export function usePageCapture(cameraRef: RefObject<PhotoViewHandle | null>): Pa
   });
 
   function capturePage(): void {
-    recognition.mutate(undefined, {
+    captureMutation.mutate(undefined, {
       onSuccess: (page) => {
         if (page.draftClosingLine !== '' && navigation.isFocused()) openLookup(navigation, page);
       },
@@ -61,10 +61,10 @@ export function usePageCapture(cameraRef: RefObject<PhotoViewHandle | null>): Pa
   }
 
   function getStatus(): CaptureStatus {
-    if (recognition.isPending) return 'recognizing';
-    if (recognition.isError) return 'failed';
-    return recognition.data?.draftClosingLine === '' ? 'no-text' : 'framing';
+    if (captureMutation.isPending) return 'recognizing';
+    if (captureMutation.isError) return 'failed';
+    return captureMutation.data?.draftClosingLine === '' ? 'no-text' : 'framing';
   }
 
-  return { status: getStatus(), capturePage, resetCapture: recognition.reset };
+  return { status: getStatus(), capturePage, resetCapture: captureMutation.reset };
 }

@@ -3,7 +3,12 @@ import { Image, type ImageSource } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ARTWORK_SIZES, drawCoverArtwork, drawSpineArtwork } from './drawSpineArtwork';
+import {
+  ARTWORK_PIXEL_RATIO,
+  ARTWORK_SIZES,
+  drawCoverArtwork,
+  drawSpineArtwork,
+} from './drawSpineArtwork';
 
 type ArtworkShape = keyof typeof ARTWORK_SIZES;
 
@@ -23,19 +28,35 @@ function getArtwork(shape: ArtworkShape): ImageSource {
   return (artworkCache[shape] ??= renderArtwork(shape));
 }
 
+interface SpineArtworkProps {
+  shape: ArtworkShape;
+  width: number;
+  height: number;
+}
+
 /** Cloth texture, shading and gold foil. It is translucent, so it serves every background color. */
 export const SpineArtwork = memo(function SpineArtwork({
   shape,
-}: {
-  shape: ArtworkShape;
-}): ReactElement {
+  width,
+  height,
+}: SpineArtworkProps): ReactElement {
+  // The layout size is constant and a transform fits it, because iOS reloads a resized image.
+  const layoutSize = {
+    width: ARTWORK_SIZES[shape].width / ARTWORK_PIXEL_RATIO,
+    height: ARTWORK_SIZES[shape].height / ARTWORK_PIXEL_RATIO,
+  };
+  const transform = [{ scaleX: width / layoutSize.width }, { scaleY: height / layoutSize.height }];
   return (
     <Image
       testID="spine-artwork"
       source={getArtwork(shape)}
-      contentFit="fill"
+      allowDownscaling={false}
       cachePolicy="memory"
-      style={StyleSheet.absoluteFill}
+      style={[styles.artwork, layoutSize, { transform }]}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  artwork: { position: 'absolute', transformOrigin: 'left top' },
 });

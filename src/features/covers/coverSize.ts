@@ -1,4 +1,4 @@
-export const COVER_ASPECT_RATIO = 2 / 3;
+const COVER_ASPECT_RATIO = 2 / 3;
 
 /** An image this close to 2:3 is cropped to it, which keeps a row of books level. */
 const CROP_TOLERANCE = 0.07;

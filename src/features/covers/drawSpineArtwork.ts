@@ -10,7 +10,9 @@ import { hashText } from '@/lib/hash';
 import { LEAF_PATH, LEAF_VIEW_BOX_SIZE } from '@/theme/leaf';
 import { spineColors } from '@/theme/spineColors';
 
-/** Pixels. The coordinates in this file are pixels of a 3x display. */
+export const ARTWORK_PIXEL_RATIO = 3;
+
+/** These sizes, and every coordinate in this file, are in pixels. */
 export const ARTWORK_SIZES = {
   cover: { width: 320, height: 480 },
   spine: { width: 120, height: 480 },
@@ -22,6 +24,8 @@ type Size = { width: number; height: number };
 type ShadingStop = [position: number, brightness: number];
 
 const THREAD_WIDTH = 2;
+/** Rows that repeat within deflate's window make the PNG several times smaller. */
+const WEFT_PERIOD = 22;
 const THREAD_CONTRAST = 0.085;
 const FOIL_LINE_WIDTH = 2.5;
 const LEAF_SIZE = 40;
@@ -54,7 +58,7 @@ function createShade(brightness: number): Float32Array {
 function drawCloth(canvas: SkCanvas, { width, height }: Size): void {
   const paint = Skia.Paint();
   const drawThread = (x: number, y: number, threadWidth: number, threadHeight: number): void => {
-    const noise = (hashText(`${x},${y},thread`) % 1000) / 1000;
+    const noise = (hashText(`${x},${y % WEFT_PERIOD},thread`) % 1000) / 1000;
     paint.setColor(createShade((noise * 1.5 - 1) * THREAD_CONTRAST));
     canvas.drawRect(Skia.XYWHRect(x, y, threadWidth, threadHeight), paint);
   };

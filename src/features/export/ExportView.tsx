@@ -58,7 +58,13 @@ export function ExportView({ endingCount }: { endingCount: number }): ReactEleme
     status === 'pending' ? (
       <>
         <ExportProgress completedPageCount={completedPageCount} pageCount={pageCount} />
-        <Button variant="secondary" label="Cancel" onPress={cancelExport} />
+        <Button
+          key="cancel"
+          variant="secondary"
+          hasActivationDelay
+          label="Cancel"
+          onPress={cancelExport}
+        />
       </>
     ) : (
       <>

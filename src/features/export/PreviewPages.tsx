@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 
 import { LeafMark } from '@/components/LeafMark';
 import { Stack } from '@/components/Stack';
 import type { EndingSummary } from '@/domain/ending';
 import { formatLongDate } from '@/lib/dates';
 import { sizes, spacing } from '@/theme/metrics';
-import { CLOSING_LINE_FONT_SIZES, PRINT_COLORS, PRINT_TEXT_STYLES } from '@/theme/print';
+import {
+  CLOSING_LINE_FONT_SIZES,
+  MAX_SHORT_LINE_LENGTH,
+  PRINT_COLORS,
+  PRINT_TEXT_STYLES,
+} from '@/theme/print';
 import { fonts } from '@/theme/typography';
 
 import type { PdfEntry } from './pdf/pdfEntry';
 import { BOOK_TITLE, formatSubtitle, formatYearRange } from './titlePageText';
 
-const FONT_FAMILIES = {
-  regular: fonts.serif,
-  italic: fonts.serifItalic,
-  semiBold: fonts.serifSemiBold,
-};
-const MAX_SHORT_LINE_LENGTH = 120;
+const FONT_STYLES = {
+  regular: { fontFamily: fonts.serif },
+  // iOS selects a family's face by fontStyle; Android would look for another file.
+  italic: { fontFamily: fonts.serifItalic, fontStyle: Platform.OS === 'ios' ? 'italic' : 'normal' },
+  semiBold: { fontFamily: fonts.serifSemiBold },
+} as const;
 const MAX_LINE_COUNT = 12;
 
 function PrintText({
@@ -32,7 +37,7 @@ function PrintText({
     <Text
       allowFontScaling={false}
       numberOfLines={1}
-      style={[styles.centered, { fontFamily: FONT_FAMILIES[fontName], fontSize, color }]}
+      style={[styles.centered, FONT_STYLES[fontName], { fontSize, color }]}
     >
       {text}
     </Text>

@@ -24,11 +24,11 @@ export function usePdfExport(): PdfExport {
   const [completedPageCount, setCompletedPageCount] = useState(0);
   const abortControllerRef = useRef<AbortController>(null);
 
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: (uri: string) => shareSheet.shareFile({ uri, mimeType: 'application/pdf' }),
   });
 
-  const generation = useMutation({
+  const generateMutation = useMutation({
     mutationFn: async ({ paperSize, signal }: { paperSize: PaperSize; signal: AbortSignal }) => {
       const [{ generatePdf }, entries, fonts] = await Promise.all([
         import('./pdf/generatePdf'),
@@ -54,25 +54,25 @@ export function usePdfExport(): PdfExport {
     abortControllerRef.current?.abort();
     abortControllerRef.current = new AbortController();
     setCompletedPageCount(0);
-    generation.mutate(
+    generateMutation.mutate(
       { paperSize, signal: abortControllerRef.current.signal },
-      { onSuccess: (uri) => sharing.mutate(uri) },
+      { onSuccess: (uri) => shareMutation.mutate(uri) },
     );
   }
 
   function cancelExport(): void {
     abortControllerRef.current?.abort();
-    generation.reset();
+    generateMutation.reset();
   }
 
   function sharePdf(): void {
-    if (generation.data !== undefined) sharing.mutate(generation.data);
+    if (generateMutation.data !== undefined) shareMutation.mutate(generateMutation.data);
   }
 
   return {
-    status: generation.status,
+    status: generateMutation.status,
     completedPageCount,
-    hasShareFailed: sharing.isError,
+    hasShareFailed: shareMutation.isError,
     startExport,
     cancelExport,
     sharePdf,

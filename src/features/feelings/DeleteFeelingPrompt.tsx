@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { LoadErrorView } from '@/components/LoadErrorView';
+import { Notice } from '@/components/Notice';
 import { ActionRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Confirmation } from '@/components/sheet/Confirmation';
 import { WriteErrorNotice } from '@/components/WriteErrorNotice';
 import { listEndingsWithOnlyFeeling } from '@/database/endingQueries';
-import { deleteCustomFeeling, type FeelingWithCount } from '@/database/feelings';
+import { deleteCustomFeeling } from '@/database/feelings';
 import { useJournalMutation, useJournalQuery } from '@/database/journalHooks';
+import type { FeelingWithCount } from '@/domain/feeling';
 import { BookCover } from '@/features/covers/BookCover';
 import { formatCount } from '@/lib/text';
 import { sizes } from '@/theme/metrics';
@@ -22,7 +24,7 @@ interface DeleteFeelingPromptProps {
   onEditEnding: (endingId: string) => void;
 }
 
-/** Asks for confirmation, or lists the books that block the deletion. */
+/** Asks for confirmation, or lists the books that block the deleteMutation. */
 export function DeleteFeelingPrompt({
   feeling,
   onDone,
@@ -31,7 +33,9 @@ export function DeleteFeelingPrompt({
   const blockersQuery = useJournalQuery(['feeling-blockers', feeling.id], (database) =>
     listEndingsWithOnlyFeeling(database, feeling.id),
   );
-  const deletion = useJournalMutation((database) => deleteCustomFeeling(database, feeling.id));
+  const deleteMutation = useJournalMutation((database) =>
+    deleteCustomFeeling(database, feeling.id),
+  );
 
   if (blockersQuery.isPending) return null;
   if (blockersQuery.isError) return <LoadErrorView onRetry={blockersQuery.refetch} />;
@@ -46,21 +50,22 @@ export function DeleteFeelingPrompt({
             : `It will be removed from ${formatCount(feeling.endingCount, 'ending')}. The endings and their other feelings stay.`
         }
         confirmLabel="Delete feeling"
-        isBusy={deletion.isPending}
-        onConfirm={() => deletion.mutate(undefined, { onSuccess: () => onDone() })}
+        isBusy={deleteMutation.isPending}
+        onConfirm={() => deleteMutation.mutate(undefined, { onSuccess: () => onDone() })}
         onCancel={onDone}
       >
-        {deletion.isError && <WriteErrorNotice title="Couldn't delete this feeling" />}
+        {deleteMutation.isError && <WriteErrorNotice title="Couldn't delete this feeling" />}
       </Confirmation>
     );
   }
 
   return (
     <>
-      <AppText role="alert" color="textSecondary">
-        Not yet: it is the only feeling on {formatCount(blockers.length, 'book')}. Every ending
-        needs one, so choose another first.
-      </AppText>
+      <Notice
+        tone="info"
+        title={`It is the only feeling on ${formatCount(blockers.length, 'book')}`}
+        message="Every ending needs one, so choose another first."
+      />
       <RowGroup>
         {blockers.slice(0, MAX_LISTED_BOOK_COUNT).map((ending) => (
           <ActionRow

@@ -28,10 +28,10 @@ export function EditFeelingForm({
   onRequestDelete,
 }: EditFeelingFormProps): ReactElement {
   const { id, isHidden } = feeling;
-  const renaming = useJournalMutation((database, label: string) =>
+  const renameMutation = useJournalMutation((database, label: string) =>
     renameFeeling(database, { id, label }),
   );
-  const visibilityChange = useJournalMutation((database) =>
+  const visibilityMutation = useJournalMutation((database) =>
     setPresetHidden(database, { id, isHidden: !isHidden }),
   );
 
@@ -47,18 +47,18 @@ export function EditFeelingForm({
         initialLabel={feeling.label}
         submitLabel="Rename"
         getConflictMessage={getConflictMessage}
-        submission={renaming}
-        onSubmit={(label) => renaming.mutate(label, { onSuccess: () => onDone() })}
+        submission={renameMutation}
+        onSubmit={(label) => renameMutation.mutate(label, { onSuccess: () => onDone() })}
       />
       <Divider />
-      {visibilityChange.isError && <WriteErrorNotice title="Couldn't change this feeling" />}
+      {visibilityMutation.isError && <WriteErrorNotice title="Couldn't change this feeling" />}
       {feeling.isPreset ? (
         <Stack gap="sm">
           <Button
             variant="secondary"
             icon={isHidden ? Eye : EyeOff}
             label={isHidden ? 'Show feeling' : 'Hide feeling'}
-            onPress={() => visibilityChange.mutate(undefined, { onSuccess: () => onDone() })}
+            onPress={() => visibilityMutation.mutate(undefined, { onSuccess: () => onDone() })}
           />
           <AppText variant="small" color="textSecondary" isCentered>
             A hidden feeling stays on the endings that have it.

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ColorDot } from '@/components/ColorDot';
 import { ActionRow } from '@/components/Row';
-import type { FeelingWithCount } from '@/database/feelings';
+import type { FeelingWithCount } from '@/domain/feeling';
 import { formatCount } from '@/lib/text';
 import { getFeelingColor } from '@/theme/feelingColors';
 import { spacing } from '@/theme/metrics';

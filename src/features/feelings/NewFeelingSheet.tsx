@@ -16,19 +16,21 @@ interface NewFeelingSheetProps {
 
 function NewFeelingForm({ controller, onAdd }: NewFeelingSheetProps): ReactElement {
   const { createUuid } = useServices();
-  const creation = useJournalMutation((database, label: string) =>
+  const createMutation = useJournalMutation((database, label: string) =>
     findOrCreateFeeling(database, { id: createUuid(), label }),
   );
 
   const addFeeling = (label: string): void =>
-    creation.mutate(label, {
+    createMutation.mutate(label, {
       onSuccess: (feeling) => {
         onAdd(feeling.id);
         controller.close();
       },
     });
 
-  return <FeelingLabelForm submitLabel="Add feeling" submission={creation} onSubmit={addFeeling} />;
+  return (
+    <FeelingLabelForm submitLabel="Add feeling" submission={createMutation} onSubmit={addFeeling} />
+  );
 }
 
 export function NewFeelingSheet(props: NewFeelingSheetProps): ReactElement {

@@ -39,7 +39,7 @@ export function MatchRow({ book, firstYear, onPress }: MatchRowProps): ReactElem
           {firstYear !== null && isOnShelf && ' · '}
           {isOnShelf && (
             <AppText variant="caption" color="accent">
-              {ON_SHELF_LABEL}
+              {ON_SHELF_LABEL.replaceAll(' ', '\u00a0')}
             </AppText>
           )}
         </AppText>

@@ -1,4 +1,10 @@
-import { type Book, type BookFields, MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH } from '@/domain/book';
+import {
+  type Book,
+  type BookFields,
+  bookFieldsSchema,
+  MAX_AUTHOR_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '@/domain/book';
 import type { LookupContext, LookupQuery } from '@/domain/lookupQuery';
 import type { LookupResult } from '@/domain/lookupResult';
 import { truncateText } from '@/lib/text';
@@ -6,6 +12,14 @@ import { truncateText } from '@/lib/text';
 import { parseIsbn } from './isbn';
 
 const MAX_QUOTED_QUERY_LENGTH = 60;
+
+/** Ten or thirteen digits with separators. No title has this form. */
+const ISBN_FORM = /^(?:isbn:?\s*)?(?:97[89][\s\p{Pd}]*)?(?:\d[\s\p{Pd}]*){9}[\dx]$/iu;
+
+export const typedQuerySchema = bookFieldsSchema.refine(
+  ({ title }) => !ISBN_FORM.test(title) || parseIsbn(title) !== null,
+  { path: ['title'], error: "That ISBN doesn't add up. Check its digits, or type the title" },
+);
 
 export function createTypedQuery(fields: BookFields): LookupQuery {
   const isbn = parseIsbn(fields.title);

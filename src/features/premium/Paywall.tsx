@@ -16,7 +16,12 @@ import { useAccountState } from '@/state/accountState';
 import { RENEWAL_TERMS } from './entitlementText';
 import { PlanList } from './PlanList';
 import { PremiumHero } from './PremiumHero';
-import { type CheckoutRequest, getCheckoutNotice, getEntitlementNotice } from './premiumNotices';
+import {
+  type CheckoutRequest,
+  getBillingErrorNotice,
+  getCheckoutNotice,
+  getEntitlementNotice,
+} from './premiumNotices';
 import { useEntitlementMutation } from './useEntitlement';
 
 interface PaywallProps {
@@ -34,6 +39,13 @@ export function Paywall({ entitlement, entitlementCheck }: PaywallProps): ReactE
     request === 'restore' ? billing.restore() : billing.purchase(request),
   );
   const isStoreUnavailable = hasBillingErrorCode(plansQuery.error, 'store-unavailable');
+  // After a failed check the account may be subscribed already, so Retry replaces Subscribe.
+  const checkError = account && !plansQuery.isError ? entitlementCheck.error : null;
+  const hasLoadFailed = plansQuery.isError || checkError !== null;
+  const notice =
+    getCheckoutNotice(checkout) ??
+    (checkError && getBillingErrorNotice(checkError)) ??
+    getEntitlementNotice(entitlement);
   const isRestoring = checkout.isPending && checkout.variables === 'restore';
   const isPurchasing = checkout.isPending && !isRestoring;
 
@@ -49,7 +61,7 @@ export function Paywall({ entitlement, entitlementCheck }: PaywallProps): ReactE
 
   const footer = (
     <View>
-      {!plansQuery.isError && (
+      {!hasLoadFailed && (
         <Button
           label="Subscribe"
           // Until the first check ends, the account may turn out to be subscribed already.
@@ -58,9 +70,7 @@ export function Paywall({ entitlement, entitlementCheck }: PaywallProps): ReactE
           onPress={() => startCheckout(planId)}
         />
       )}
-      {plansQuery.isError && !isStoreUnavailable && (
-        <Button label="Retry" onPress={retryRequests} />
-      )}
+      {hasLoadFailed && !isStoreUnavailable && <Button label="Retry" onPress={retryRequests} />}
       <Button
         variant={isStoreUnavailable ? 'primary' : 'text'}
         label="Restore purchases"
@@ -68,7 +78,7 @@ export function Paywall({ entitlement, entitlementCheck }: PaywallProps): ReactE
         isBusy={isRestoring}
         onPress={() => startCheckout('restore')}
       />
-      {!plansQuery.isError && (
+      {!hasLoadFailed && (
         <AppText variant="small" color="textSecondary" isCentered>
           {RENEWAL_TERMS[planId]}
         </AppText>
@@ -78,10 +88,7 @@ export function Paywall({ entitlement, entitlementCheck }: PaywallProps): ReactE
 
   return (
     <Screen header={<HeaderBar title="Premium" backLabel="Close" />} footer={footer}>
-      <PremiumHero
-        title="Your shelf, as a book"
-        notice={getCheckoutNotice(checkout) ?? getEntitlementNotice(entitlement)}
-      />
+      <PremiumHero title="Your shelf, as a book" notice={notice} />
       <PlanList
         plansQuery={plansQuery}
         selectedPlanId={planId}

@@ -1,5 +1,4 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { isPast } from 'date-fns/isPast';
 
 import type { NoticeProps } from '@/components/Notice';
 import type { Entitlement, PlanId } from '@/domain/entitlement';
@@ -67,7 +66,7 @@ export function getEntitlementNotice({
   }
   if (status !== 'expired') return null;
   const message =
-    currentPeriodEnd !== null && isPast(currentPeriodEnd)
+    currentPeriodEnd !== null
       ? `It ended on ${formatLongDate(currentPeriodEnd)}.`
       : "It couldn't be confirmed in the last 7 days. Go online to check it again.";
   return { tone: 'info', title: 'Premium has expired', message };

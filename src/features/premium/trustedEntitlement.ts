@@ -1,11 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Entitlement } from '@/domain/entitlement';
+import { type Entitlement, NO_ENTITLEMENT } from '@/domain/entitlement';
 import type { AccountState } from '@/state/accountState';
 
 const CACHE_MAX_AGE_MS = 7 * millisecondsInDay;
-
-const NO_ENTITLEMENT: Entitlement = { status: 'none', plan: null, currentPeriodEnd: null };
 
 export function isPremium({ status }: Entitlement): boolean {
   return status === 'active' || status === 'grace';
@@ -21,5 +19,5 @@ export function getTrustedEntitlement(
   const isFresh = ageMs >= 0 && ageMs < CACHE_MAX_AGE_MS;
   return isFresh || !isPremium(cachedEntitlement)
     ? cachedEntitlement
-    : { ...cachedEntitlement, status: 'expired' };
+    : { ...cachedEntitlement, status: 'expired', currentPeriodEnd: null };
 }

@@ -1,11 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { useOpenSystemSettings } from '@/components/useOpenSystemSettings';
-import { useSetting } from '@/state/settings';
+import { useSetting, useSettingsStore } from '@/state/settings';
 
 export function ReminderBlockedNotice(): ReactElement | null {
   const openSystemSettings = useOpenSystemSettings();
+  const settingsStore = useSettingsStore();
+
+  // The notice lasts for one visit to Settings.
+  useEffect(() => () => void settingsStore.setState({ isReminderBlocked: false }), [settingsStore]);
+
   if (!useSetting('isReminderBlocked')) return null;
   return (
     <Notice

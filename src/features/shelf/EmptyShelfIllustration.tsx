@@ -29,7 +29,7 @@ export function EmptyShelfIllustration({ hasBook }: { hasBook: boolean }): React
         ))}
         {hasBook && (
           <View style={styles.book}>
-            <SpineArtwork shape="spine" />
+            <SpineArtwork shape="spine" {...BOOK_SIZE} />
             <View style={[layout.fill, layout.centered]}>
               <LeafMark size={sizes.iconSmall} color={spineColors.accent} />
             </View>

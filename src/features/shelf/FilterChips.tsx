@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import { PressableChip } from '@/components/Chip';
 import { ChipScroller } from '@/components/ChipScroller';
-import type { FeelingWithCount } from '@/database/feelings';
+import type { FeelingWithCount } from '@/domain/feeling';
 import { formatCount } from '@/lib/text';
 import { getFeelingColor } from '@/theme/feelingColors';
 import { useTheme } from '@/theme/theme';

@@ -55,7 +55,7 @@ export function ShelfBook({
         pressed && pressedStyle,
       ]}
     >
-      {isHighlighted ? <SavedBookHighlight>{book}</SavedBookHighlight> : book}
+      <SavedBookHighlight isActive={isHighlighted}>{book}</SavedBookHighlight>
     </Pressable>
   );
 }

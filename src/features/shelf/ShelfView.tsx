@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { FeelingWithCount } from '@/database/feelings';
 import type { EndingSummary } from '@/domain/ending';
+import type { FeelingWithCount } from '@/domain/feeling';
 
 import { AddBookButton } from './AddBookButton';
 import { EmptyShelf } from './EmptyShelf';

@@ -15,14 +15,14 @@ export interface ShelfLayout {
   coverWidth: number;
 }
 
-export interface YearRow {
+interface YearRow {
   type: 'year';
   key: string;
   year: string;
   bookCount: number;
 }
 
-export interface BookRow {
+interface BookRow {
   type: ShelfLayout['view'];
   key: string;
   endings: EndingSummary[];

@@ -51,9 +51,9 @@ export function useShelfFilter(
     if (!savedEnding.feelingIds.includes(activeFilterFeelingId)) setFeelingId(null);
   }, [savedEnding, settingsStore, setFeelingId]);
 
-  const [revealedEndingId, setRevealedEndingId] = useState<string>();
-  if (savedEnding && savedEnding.id !== revealedEndingId) {
-    setRevealedEndingId(savedEnding.id);
+  const [revealedEnding, setRevealedEnding] = useState<EndingSummary>();
+  if (savedEnding && savedEnding !== revealedEnding) {
+    setRevealedEnding(savedEnding);
     if (filterEndings([savedEnding], { ...filter, feelingId: null }).length === 0)
       setSearchText(null);
   }

@@ -60,7 +60,14 @@ export const ENDING_STATES: ScreenStates = {
     steps: [writeCompleteEnding, /^Finished on/],
     text: 'When did you finish?',
   },
-  'write-change-book': { steps: [writeCompleteEnding, 'Change'], text: 'Look it up again' },
+  'write-change-book': {
+    steps: [
+      writeCompleteEnding,
+      'Change',
+      (preview) => preview.getField('Title').fill('Great Gatsby'),
+    ],
+    text: 'Look it up again',
+  },
   'write-duplicate': {
     options: SAMPLE_SHELF,
     steps: [writeCompleteEnding, 'Save'],

@@ -102,7 +102,9 @@ export class Preview {
     const inbox: { to: string; subject: string }[] = await (
       await fetch(`${DEV_SERVER_URL}/backend/inbox`)
     ).json();
-    return String(inbox.find(({ to }) => to === email)?.subject.match(/\d{6}/));
+    const code = inbox.find(({ to }) => to === email)?.subject.match(/\d{6}/)?.[0];
+    if (code === undefined) throw new Error(`The inbox has no code for email=${email}`);
+    return code;
   }
 }
 

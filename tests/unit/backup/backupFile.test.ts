@@ -36,6 +36,7 @@ describe('decodeBackup', () => {
     ['CRLF line endings', `${TEXT}\n`.replaceAll('\n', '\r\n')],
     ['tab indentation', JSON.stringify(JSON.parse(TEXT), null, '\t')],
     ['another key order', JSON.stringify(JSON.parse(TEXT), reverseKeys)],
+    ['UTC offsets', TEXT.replaceAll('12:00:00.000Z', '17:30:00+05:30')],
     ['decomposed characters', TEXT.normalize('NFD')],
   ])('reads a file that was saved again with %s', (_, text) => {
     expect(decodeBackup(Buffer.from(text))).toMatchObject(JOURNAL);

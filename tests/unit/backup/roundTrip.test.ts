@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { deleteJournal, exportJournal, importJournal } from '@/database/journal';
 import { decodeBackup, encodeBackup } from '@/features/backup/backupFile';
 
+import { createId } from '../../support/builders';
 import {
   createModelledJournal,
   inputArbitrary,
@@ -22,7 +23,7 @@ it('returns an identical journal after backup, delete all and restore', async ()
 
     const file = encodeBackup(original, new Date());
     await deleteJournal(journal.database);
-    await importJournal(journal.database, decodeBackup(file));
+    await importJournal(journal.database, decodeBackup(file), createId);
 
     expect(await exportJournal(journal.database)).toEqual(original);
   });

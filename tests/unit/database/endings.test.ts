@@ -37,14 +37,14 @@ describe('saveEnding', () => {
   });
 
   it.each([
-    ['no feeling', { feelingIds: [] }],
-    ['an unknown feeling', { feelingIds: [createId()] }],
-    ['a blank line', { closingLine: ' \u200b\n' }],
-    ['2,001 code points', { closingLine: 'a'.repeat(2001) }],
-  ])('rejects a draft with %s', async (_, overrides) => {
+    ['no feeling', { feelingIds: [] }, 'feelingIds'],
+    ['an unknown feeling', { feelingIds: [createId()] }, 'FOREIGN KEY'],
+    ['a blank line', { closingLine: ' \u200b\n' }, 'closingLine must have'],
+    ['2,001 code points', { closingLine: 'a'.repeat(2001) }, 'closingLine must have'],
+  ])('rejects a draft with %s', async (_, overrides, expectedMessage) => {
     const { database } = await createTestDatabase();
 
-    await expect(saveEnding(database, buildDraft(overrides))).rejects.toThrow();
+    await expect(saveEnding(database, buildDraft(overrides))).rejects.toThrow(expectedMessage);
   });
 
   it('accepts 2,000 code points outside the Basic Multilingual Plane', async () => {

@@ -4,7 +4,13 @@ import { deleteEnding, saveEnding } from '@/database/endingMutations';
 import { importJournal } from '@/database/journal';
 import { migrateDatabase } from '@/database/migrations';
 
-import { buildCustomFeeling, buildDraft, buildEnding, HOPEFUL } from '../../support/builders';
+import {
+  buildCustomFeeling,
+  buildDraft,
+  buildEnding,
+  createId,
+  HOPEFUL,
+} from '../../support/builders';
 import { createConnection, createTestDatabase } from '../../support/database';
 
 const ENDING = buildEnding();
@@ -50,7 +56,7 @@ it.each([
   ['a new save', createJournalFile, (database) => saveEnding(database, buildDraft())],
   ['an edit', createJournalFile, (database) => saveEnding(database, EDIT)],
   ['a deletion', createJournalFile, (database) => deleteEnding(database, ENDING.id)],
-  ['a restore', createJournalFile, (database) => importJournal(database, BACKUP)],
+  ['a restore', createJournalFile, (database) => importJournal(database, BACKUP, createId)],
 ])(
   'leaves the file unchanged when any one statement of %s fails',
   async (_, createFile, operation) => {

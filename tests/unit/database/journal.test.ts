@@ -3,14 +3,21 @@ import { saveEnding } from '@/database/endingMutations';
 import { deleteJournal, exportJournal, importJournal } from '@/database/journal';
 import { getFeelingLabels, PRESET_FEELINGS } from '@/domain/feeling';
 
-import { buildCustomFeeling, buildDraft, buildEnding } from '../../support/builders';
+import {
+  buildCustomFeeling,
+  buildDraft,
+  buildEnding,
+  createId,
+  HAUNTED,
+  HOPEFUL,
+} from '../../support/builders';
 import { createTestDatabase } from '../../support/database';
 
 const [HAUNTED_PRESET, HOPEFUL_PRESET] = PRESET_FEELINGS;
 
 async function importInto(existing, { feelings = [], endings = [] }) {
   const { database } = await createTestDatabase(existing);
-  await importJournal(database, { feelings, endings });
+  await importJournal(database, { feelings, endings }, createId);
   return exportJournal(database);
 }
 
@@ -46,6 +53,35 @@ describe('importJournal', () => {
     const { feelings } = await importInto({}, { feelings: exchanged });
 
     expect(feelings.slice(0, 2)).toEqual(exchanged);
+  });
+
+  it('keeps the labels of imported endings when one renamed preset matches a custom feeling', async () => {
+    const renamedPresets = [
+      { ...HAUNTED_PRESET, label: 'Wistful' },
+      { ...HOPEFUL_PRESET, label: 'Furious' },
+    ];
+
+    const { feelings, endings } = await importInto(
+      { feelings: [buildCustomFeeling('Wistful')] },
+      { feelings: renamedPresets, endings: [buildEnding({ feelingIds: [HAUNTED, HOPEFUL] })] },
+    );
+
+    expect(getFeelingLabels(feelings, endings[0].feelingIds)).toEqual(['Wistful', 'Furious']);
+  });
+
+  it('adds a renamed preset as a custom feeling when an existing ending has that preset', async () => {
+    const { feelings, endings } = await importInto(
+      { endings: [buildEnding({ feelingIds: [HOPEFUL] })] },
+      {
+        feelings: [{ ...HOPEFUL_PRESET, label: 'Furious' }],
+        endings: [buildEnding({ feelingIds: [HOPEFUL], finishedOn: '2020-01-01' })],
+      },
+    );
+
+    expect(endings.map(({ feelingIds }) => getFeelingLabels(feelings, feelingIds))).toEqual([
+      ['Hopeful'],
+      ['Furious'],
+    ]);
   });
 
   it('keeps a label that was changed on this phone', async () => {

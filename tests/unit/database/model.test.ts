@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 
+import { listEndingSummaries } from '@/database/endingQueries';
 import { exportJournal, importJournal } from '@/database/journal';
 import { openDatabase } from '@/database/openDatabase';
 import { PRESET_FEELINGS } from '@/domain/feeling';
+import { filterEndings } from '@/features/shelf/filterEndings';
 
+import { createId } from '../../support/builders';
 import { createConnection } from '../../support/database';
 import {
   createModelledJournal,
@@ -12,35 +15,31 @@ import {
   JOURNAL_OPERATIONS,
 } from '../../support/journalOperations';
 
-function restoreModel(model, backup) {
-  const withPresetChanges = model.feelings.map((feeling, index) =>
-    feeling.label === PRESET_FEELINGS[index]?.label && !feeling.isHidden
-      ? { ...backup.feelings[index] }
-      : feeling,
-  );
-  const hasCollision = withPresetChanges.some(
-    (feeling) => findModelFeeling(withPresetChanges, feeling.label) !== feeling,
-  );
-  if (!hasCollision) model.feelings = withPresetChanges;
-
-  const findMatch = ({ id, label }) =>
-    model.feelings.find((feeling) => feeling.id === id) ?? findModelFeeling(model.feelings, label);
-  for (const feeling of backup.feelings.filter((candidate) => !findMatch(candidate))) {
-    model.feelings.push({
-      ...feeling,
-      sortOrder: Math.max(feeling.sortOrder, model.feelings.at(-1).sortOrder + 1),
-    });
-  }
-
+/** The model fixes each ending's labels; `feelings`, read after the restore, supplies their ids. */
+function restoreModel(model, backup, feelings) {
+  const relinkEnding = (ending, sourceFeelings) => {
+    const labels = ending.feelingIds.map(
+      (id) => sourceFeelings.find((feeling) => feeling.id === id).label,
+    );
+    return {
+      ...ending,
+      feelingIds: [...new Set(labels.map((label) => findModelFeeling(feelings, label).id))],
+    };
+  };
+  // A custom feeling that was renamed after the backup keeps its new label.
+  const backupFeelings = [
+    ...model.feelings.filter(({ isPreset }) => !isPreset),
+    ...backup.feelings,
+  ];
   const missingEndings = backup.endings.filter(
     ({ id }) => !model.endings.some((ending) => ending.id === id),
   );
-  for (const ending of missingEndings) {
-    const feelingIds = ending.feelingIds.map(
-      (id) => findMatch(backup.feelings.find((feeling) => feeling.id === id)).id,
-    );
-    model.endings.push({ ...ending, feelingIds: [...new Set(feelingIds)] });
-  }
+
+  model.endings = [
+    ...model.endings.map((ending) => relinkEnding(ending, model.feelings)),
+    ...missingEndings.map((ending) => relinkEnding(ending, backupFeelings)),
+  ];
+  model.feelings = feelings;
 }
 
 const OPERATIONS = {
@@ -50,8 +49,19 @@ const OPERATIONS = {
   },
   restore: async ({ database, model, backups }, { index }) => {
     const backup = backups[index % backups.length];
-    await importJournal(database, backup);
-    restoreModel(model, backup);
+    await importJournal(database, backup, createId);
+    restoreModel(model, backup, (await exportJournal(database)).feelings);
+  },
+  filter: async ({ database, model }, { index }) => {
+    const feelingId = model.feelings[index % model.feelings.length].id;
+    const matches = filterEndings(await listEndingSummaries(database), {
+      feelingId,
+      searchText: '',
+    });
+    const expected = sortForShelf(model.endings).filter(({ feelingIds }) =>
+      feelingIds.includes(feelingId),
+    );
+    expect(matches.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
   },
   reopen: async (journal) => {
     journal.connection = await createConnection(journal.connection.exportFile());

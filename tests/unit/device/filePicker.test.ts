@@ -23,7 +23,7 @@ it('requests a cached copy of a file of any type', async () => {
 
 it('returns the size of the copy when the provider reports none', async () => {
   const copyPath = `${BlobUtil.fs.dirs.CacheDir}/DocumentPicker/1.json`;
-  const file = { uri: `file://${copyPath}`, name: 'backup.json' };
+  const file = { uri: `file://${copyPath}` };
   await BlobUtil.fs.writeFile(copyPath, '12345', 'utf8');
   jest
     .mocked(getDocumentAsync)

@@ -1,4 +1,4 @@
-import type { TypesetLine } from '../../support/buildRecognition';
+import type { TypesetLine } from '../../../dev/fakes/buildRecognition';
 import { BODY, DRAFT, END_MARKER, HEADER, parseLines } from './fixtures';
 
 describe('back matter', () => {

@@ -1,6 +1,7 @@
 import { parseLastPage } from '@/features/capture/parseLastPage';
 
-import { buildRecognition, mapPoints, type TypesetLine } from '../../support/buildRecognition';
+import { buildRecognition, type TypesetLine } from '../../../dev/fakes/buildRecognition';
+import { mapPoints } from '../../support/transformRecognition';
 import { BODY, DRAFT, ENDING_LINES, OPENING_LINES } from './fixtures';
 
 const FRAGMENTS = Array.from({ length: 14 }, () => 'ing of the');

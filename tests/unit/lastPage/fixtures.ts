@@ -1,6 +1,6 @@
 import { parseLastPage } from '@/features/capture/parseLastPage';
 
-import { buildRecognition, type TypesetLine } from '../../support/buildRecognition';
+import { buildRecognition, type TypesetLine } from '../../../dev/fakes/buildRecognition';
 
 export const HEADER: TypesetLine = { text: 'THE SALT ROAD', align: 'center' };
 export const END_MARKER: TypesetLine = { text: 'THE END', align: 'center', gapLines: 1 };

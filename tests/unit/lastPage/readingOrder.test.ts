@@ -3,12 +3,8 @@ import fc from 'fast-check';
 import { parseLastPage } from '@/features/capture/parseLastPage';
 import type { RecognizedLine, TextRecognition } from '@/services/textRecognizer';
 
-import {
-  buildRecognition,
-  mapLines,
-  mapPoints,
-  rotateRecognition,
-} from '../../support/buildRecognition';
+import { buildRecognition } from '../../../dev/fakes/buildRecognition';
+import { mapLines, mapPoints, rotateRecognition } from '../../support/transformRecognition';
 import { BODY, DRAFT, END_MARKER, ENDING_LINES, HEADER } from './fixtures';
 
 const SEED = 7;

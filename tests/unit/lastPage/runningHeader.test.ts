@@ -1,4 +1,4 @@
-import type { TypesetLine } from '../../support/buildRecognition';
+import type { TypesetLine } from '../../../dev/fakes/buildRecognition';
 import { BODY, HEADER, parseLines } from './fixtures';
 
 const NUMBER_AT_RIGHT: TypesetLine = { text: '215', align: 'right', gapLines: -1 };

@@ -18,14 +18,14 @@ export function DeleteEndingButton({ ending }: { ending: Ending }): ReactElement
   const navigation = useNavigation();
   const sheet = useSheet();
   // Leaves before the queries refetch, so that the screen does not go blank first.
-  const deletion = useJournalMutation(async (database) => {
+  const deleteMutation = useJournalMutation(async (database) => {
     await deleteEnding(database, ending.id);
     showToast('Ending deleted');
     navigation.goBack();
   });
 
   function confirmDeletion(): void {
-    deletion.mutate(undefined, {
+    deleteMutation.mutate(undefined, {
       onError: () => showToast("Couldn't delete this ending. Try again."),
     });
   }

@@ -4,14 +4,16 @@ import { type ReactElement, useState } from 'react';
 import { Confirmation } from '@/components/sheet/Confirmation';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useSheet } from '@/components/sheet/useSheet';
+import type { RootNavigation } from '@/navigation/types';
 
 import { hasUnsavedChanges, useEditorState, useEditorStore } from './editorStore';
 
 /** Asks before Back, the swipe gesture or the Android back button discards unsaved changes. */
 export function DiscardGuard(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootNavigation>();
   const store = useEditorStore();
   const isNewEnding = useEditorState((state) => state.isNewEnding);
+  const hasAutosaveFailed = useEditorState((state) => state.hasAutosaveFailed);
   const sheet = useSheet();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
@@ -19,7 +21,7 @@ export function DiscardGuard(): ReactElement {
     const { status } = store.getState();
     if (status === 'saving') return;
     // An editor below another screen closes without a question; the shelf offers its draft.
-    if (status === 'closed' || !navigation.isFocused()) {
+    if (status !== 'editing' || !navigation.isFocused()) {
       navigation.dispatch(action);
       return;
     }
@@ -30,6 +32,11 @@ export function DiscardGuard(): ReactElement {
   function discardDraft(): void {
     store.setState({ status: 'closed' });
     if (pendingAction) navigation.dispatch(pendingAction);
+  }
+
+  function postponeDraft(): void {
+    store.setState({ status: 'postponed' });
+    navigation.popTo('Shelf');
   }
 
   return (
@@ -44,6 +51,11 @@ export function DiscardGuard(): ReactElement {
             : 'The ending stays on your shelf as you last saved it.'
         }
         confirmLabel="Discard"
+        alternative={
+          hasAutosaveFailed
+            ? undefined
+            : { label: 'Finish later', onPress: () => sheet.close(postponeDraft) }
+        }
         cancelLabel="Keep writing"
         onConfirm={() => sheet.close(discardDraft)}
         onCancel={sheet.close}

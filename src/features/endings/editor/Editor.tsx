@@ -5,6 +5,7 @@ import type { Book } from '@/domain/book';
 import type { Feeling } from '@/domain/feeling';
 import type { PageText } from '@/domain/lookupQuery';
 
+import { mergeSelectedBook } from './bookChanges';
 import { EditorContext, type EditorState, updateDraft } from './editorStore';
 import { EditorView } from './EditorView';
 import { useDraftAutosave } from './useDraftAutosave';
@@ -28,7 +29,8 @@ export function Editor({
   useDraftAutosave(store);
 
   useEffect(() => {
-    if (selectedBook) updateDraft(store, { book: selectedBook });
+    if (!selectedBook) return;
+    updateDraft(store, { book: mergeSelectedBook(store.getState().draft.book, selectedBook) });
   }, [store, selectedBook]);
 
   return (

@@ -11,8 +11,8 @@ import { getSaveRequirement, isOverLengthLimit } from './saveRules';
 
 const FEELING_LIMIT_MESSAGE = 'Five feelings at most. Remove one to choose another';
 
-/** Says why Save, or a sixth feeling, is disabled. */
-export function EditorHint(): ReactElement {
+/** Says why Save, or a sixth feeling, is disabled, and otherwise shows `fallbackText`. */
+export function EditorHint({ fallbackText }: { fallbackText?: string }): ReactElement {
   const saveRequirement = useEditorState(({ draft }) => getSaveRequirement(draft));
   const isTooLong = useEditorState(({ draft }) => isOverLengthLimit(draft));
   const isAtFeelingLimit = useEditorState(
@@ -23,7 +23,7 @@ export function EditorHint(): ReactElement {
 
   return (
     <AppText variant="small" color={isTooLong ? 'danger' : 'textSecondary'} style={styles.hint}>
-      {[saveRequirement, limitMessage].filter(Boolean).join('. ')}
+      {[saveRequirement, limitMessage].filter(Boolean).join('. ') || fallbackText}
     </AppText>
   );
 }

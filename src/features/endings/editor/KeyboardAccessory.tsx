@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ChipScroller } from '@/components/ChipScroller';
+import { getFeelingLabels } from '@/domain/feeling';
+import { truncateText } from '@/lib/text';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 
 import { EditorHint } from './EditorHint';
+import { useEditorState } from './editorStore';
 import { FeelingChips, type FeelingChipsProps } from './FeelingChips';
+
+const MAX_SELECTION_TEXT_LENGTH = 60;
 
 interface KeyboardAccessoryProps extends FeelingChipsProps {
   finishedOnLabel: string;
@@ -21,10 +26,16 @@ export function KeyboardAccessory({
   onPickDate,
   ...chipsProps
 }: KeyboardAccessoryProps): ReactElement {
+  // A selected chip can be scrolled out of view.
+  const selectedIds = useEditorState(({ draft }) => draft.feelingIds);
+  const selectedLabels = getFeelingLabels(chipsProps.feelings, selectedIds);
+
   return (
     <View style={styles.accessory}>
       <View style={[layout.row, styles.hintRow]}>
-        <EditorHint />
+        <EditorHint
+          fallbackText={truncateText(selectedLabels.join(' · '), MAX_SELECTION_TEXT_LENGTH)}
+        />
         <Button
           variant="text"
           isCompact

@@ -9,7 +9,8 @@ export interface EditorState {
   /** The content that counts as unchanged: the saved ending, or an empty draft. */
   baseline: Draft;
   isNewEnding: boolean;
-  status: 'editing' | 'saving' | 'closed';
+  /** The screen closes in the last two states. 'postponed' keeps the stored draft. */
+  status: 'editing' | 'saving' | 'postponed' | 'closed';
   hasAutosaveFailed: boolean;
 }
 

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/database/database';
-import { listDrafts } from '@/database/drafts';
+import { findDraft } from '@/database/drafts';
 import { findEnding } from '@/database/endingQueries';
 import { listFeelings } from '@/database/feelings';
 import { type Draft, draftSchema } from '@/domain/ending';
@@ -15,7 +15,7 @@ export async function loadEditorState(
   { endingId, book: selectedBook, pageText }: RootParamList['WriteEnding'],
 ): Promise<EditorState> {
   const savedEnding = await findEnding(executor, endingId);
-  const storedDraft = (await listDrafts(executor)).find(({ id }) => id === endingId);
+  const storedDraft = await findDraft(executor, endingId);
   const book = selectedBook ?? storedDraft?.book ?? savedEnding?.book;
   if (!book) throw new Error(`No ending or draft has id=${endingId}`);
 

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { showToast } from '@/components/Toast';
 import type { Database } from '@/database/database';
 import { deleteDraft, saveDraft } from '@/database/drafts';
 import { JOURNAL_QUERY_KEY, useDatabase } from '@/database/journalHooks';
@@ -37,7 +38,10 @@ export function useDraftAutosave(store: EditorStore): void {
     return () => {
       unsubscribe();
       appStateSubscription.remove();
-      syncDraft();
+      void syncStoredDraft(database, store).then(() => {
+        if (store.getState().hasAutosaveFailed)
+          showToast("Couldn't update your drafts. Check that your phone has free space.");
+      });
       void queryClient.invalidateQueries({ queryKey: [JOURNAL_QUERY_KEY, DRAFTS_QUERY_KEY] });
     };
   }, [database, queryClient, store]);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { type SheetController, useSheet } from '@/components/sheet/useSheet';
 import { saveEnding } from '@/database/endingMutations';
@@ -24,12 +23,12 @@ export interface EndingSaver {
 
 export function useSaveEnding(store: EditorStore): EndingSaver {
   const navigation = useNavigation<RootNavigation>();
-  const { haptics } = useServices();
+  const { haptics, screenReader } = useServices();
   const rescheduleReminder = useReminderAction(restartReminder);
   const duplicateSheet = useSheet();
   const [duplicateDate, setDuplicateDate] = useState<CalendarDate | null>(null);
 
-  const saving = useJournalMutation(async (database, isDuplicateAllowed: boolean) => {
+  const saveMutation = useJournalMutation(async (database, isDuplicateAllowed: boolean) => {
     const foundDate = isDuplicateAllowed
       ? null
       : await findDuplicateDate(database, store.getState());
@@ -41,9 +40,10 @@ export function useSaveEnding(store: EditorStore): EndingSaver {
     const { draft, isNewEnding } = store.getState();
     store.setState({ status: 'closed' });
     haptics.playSuccess();
-    AccessibilityInfo.announceForAccessibility('Ending saved');
+    screenReader.announceMessage('Ending saved');
     rescheduleReminder();
-    if (isNewEnding) navigation.popTo('Shelf', { savedEndingId: draft.id });
+    const isAboveShelf = navigation.getState().routes.at(-2)?.name === 'Shelf';
+    if (isNewEnding || isAboveShelf) navigation.popTo('Shelf', { savedEndingId: draft.id });
     else navigation.goBack();
   }
 
@@ -56,7 +56,7 @@ export function useSaveEnding(store: EditorStore): EndingSaver {
   function save({ isDuplicateAllowed } = { isDuplicateAllowed: false }): void {
     if (store.getState().status !== 'editing') return;
     store.setState({ status: 'saving' });
-    saving.mutate(isDuplicateAllowed, {
+    saveMutation.mutate(isDuplicateAllowed, {
       onSuccess: (foundDate) => (foundDate === null ? leaveEditor() : warnOfDuplicate(foundDate)),
       onError: () => store.setState({ status: 'editing' }),
     });
@@ -64,8 +64,8 @@ export function useSaveEnding(store: EditorStore): EndingSaver {
 
   return {
     save,
-    retry: () => save({ isDuplicateAllowed: saving.variables ?? false }),
-    hasFailed: saving.isError,
+    retry: () => save({ isDuplicateAllowed: saveMutation.variables ?? false }),
+    hasFailed: saveMutation.isError,
     duplicateDate,
     duplicateSheet,
   };

@@ -1,12 +1,16 @@
 import { collapseWhitespace } from '@/lib/text';
-import { CLOSING_LINE_FONT_SIZES as FONT_SIZES, PRINT_COLORS } from '@/theme/print';
+import {
+  CLOSING_LINE_FONT_SIZES as FONT_SIZES,
+  MAX_SHORT_LINE_LENGTH,
+  PRINT_COLORS,
+} from '@/theme/print';
 
 import { type Block, shrinkToFit, type TextBlock, type TextStyle } from './block';
 import { normalizeMultilineText } from './normalizeText';
 import type { Typesetter } from './typesetter';
 
 const CENTERED_FORMATS = [
-  { fontSize: FONT_SIZES.short, maxLength: 120, maxLineCount: 4 },
+  { fontSize: FONT_SIZES.short, maxLength: MAX_SHORT_LINE_LENGTH, maxLineCount: 4 },
   { fontSize: FONT_SIZES.medium, maxLength: 180, maxLineCount: 5 },
 ];
 

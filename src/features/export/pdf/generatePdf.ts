@@ -1,8 +1,9 @@
+import { AbortError } from '@/lib/abortError';
+import { ByteQueue } from '@/lib/byteQueue';
 import type { PdfFonts } from '@/services/pdfFonts';
 
 import type { PaperSize } from '../paperSize';
 import { BOOK_TITLE } from '../titlePageText';
-import { ByteQueue } from './byteQueue';
 import { addEndingPage } from './endingPage';
 import type { PdfEntry } from './pdfEntry';
 import { addTitlePage } from './titlePage';
@@ -22,10 +23,6 @@ export interface GeneratePdfOptions {
   /** Called after each page, from 1 (the title page) to `entries.length + 1`. */
   onProgress?: (completedPageCount: number) => void;
   signal?: AbortSignal;
-}
-
-class AbortError extends Error {
-  override name = 'AbortError';
 }
 
 /**
@@ -70,7 +67,7 @@ export async function* generatePdf(options: GeneratePdfOptions): AsyncGenerator<
 
 // React Native's AbortSignal has neither throwIfAborted nor reason.
 function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new AbortError('generatePdf was aborted by signal');
+  if (signal?.aborted) throw new AbortError();
 }
 
 function yieldToEventLoop(): Promise<void> {

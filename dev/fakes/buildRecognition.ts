@@ -1,4 +1,4 @@
-import type { Frame, Point, RecognizedLine, TextRecognition } from '@/services/textRecognizer';
+import type { Frame, Point, TextRecognition } from '@/services/textRecognizer';
 
 const CHARACTER_WIDTH_PX = 20;
 const LINE_HEIGHT_PX = 40;
@@ -19,7 +19,7 @@ interface LineOptions {
 
 export type TypesetLine = string | LineOptions;
 
-function getFrame(points: readonly Point[]): Frame {
+export function getFrame(points: readonly Point[]): Frame {
   const xs = points.map(({ x }) => x);
   const ys = points.map(({ y }) => y);
   const left = Math.min(...xs);
@@ -56,29 +56,4 @@ export function buildRecognition(typesetLines: TypesetLine[]): TextRecognition {
     blocks.at(-1)?.lines.push({ text, cornerPoints, frame: getFrame(cornerPoints) });
   }
   return { blocks };
-}
-
-export function mapLines(
-  { blocks }: TextRecognition,
-  mapLine: (line: RecognizedLine) => RecognizedLine,
-): TextRecognition {
-  return { blocks: blocks.map((block) => ({ lines: block.lines.map(mapLine) })) };
-}
-
-export function mapPoints(
-  recognition: TextRecognition,
-  mapPoint: (point: Point) => Point,
-): TextRecognition {
-  return mapLines(recognition, (line) => {
-    const cornerPoints = (line.cornerPoints ?? []).map(mapPoint);
-    return { text: line.text, cornerPoints, frame: getFrame(cornerPoints) };
-  });
-}
-
-export function rotateRecognition(recognition: TextRecognition, degrees: number): TextRecognition {
-  const radians = (degrees * Math.PI) / 180;
-  return mapPoints(recognition, ({ x, y }) => ({
-    x: Math.round(x * Math.cos(radians) - y * Math.sin(radians)),
-    y: Math.round(x * Math.sin(radians) + y * Math.cos(radians)),
-  }));
 }
