@@ -8,7 +8,9 @@ import { buildPreviewBundle, spawnMetro } from './metro';
 import { createOpenLibraryRouter } from './openLibrary/router';
 
 async function startDevelopmentServers(): Promise<void> {
-  const app = express().use('/open-library', createOpenLibraryRouter());
+  const app = express()
+    .use('/open-library', createOpenLibraryRouter())
+    .use('/splash', express.static('ios/Lastleaf/Images.xcassets/BootSplashLogo.imageset'));
   await once(app.listen(DEV_SERVER_PORT, DEV_SERVER_HOST), 'listening');
 
   const backend = startBackend();

@@ -17,6 +17,15 @@ body {
   height: 100%;
 }
 
+/* The iOS splash screen, until the app renders. */
+#root:empty {
+  background: #f7f2e9 url(http://127.0.0.1:8090/splash/leaf-light.svg) center no-repeat;
+
+  @media (prefers-color-scheme: dark) {
+    background: #110f0d url(http://127.0.0.1:8090/splash/leaf-dark.svg) center no-repeat;
+  }
+}
+
 /* As on a phone: no scroll bars, no focus ring on inputs, and a multiline input grows. */
 body * {
   scrollbar-width: none;

@@ -5,7 +5,7 @@ import { openScreenState } from './states/screenState';
 import { scaleText } from './support/largeText';
 import { test } from './support/preview';
 
-const COVER_FADE_MS = 250;
+const IMAGE_TRANSITION_MS = 250;
 
 const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, fontScale: 1 },
@@ -36,13 +36,10 @@ async function captureColorSchemes(page: Page, stateName: string) {
         image.getBoundingClientRect().top > innerHeight,
     ),
   );
-  await page.waitForTimeout(COVER_FADE_MS);
   if (fontScale !== 1) await scaleText(page, fontScale);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 300 })),
-    );
+    await page.waitForTimeout(IMAGE_TRANSITION_MS);
     await page.screenshot({
       path: `output/screenshots/${deviceName}/${stateName}.${colorScheme}.png`,
     });
@@ -50,6 +47,12 @@ async function captureColorSchemes(page: Page, stateName: string) {
 }
 
 test.use({ viewport, colorScheme: 'dark' });
+
+test('launch-splash', async ({ page }) => {
+  await page.route('**/browser.bundle?*', (route) => route.abort());
+  await page.goto('/');
+  await captureColorSchemes(page, 'launch-splash');
+});
 
 for (const [stateName, state] of Object.entries(ALL_STATES)) {
   test(stateName, async ({ page, context, preview }) => {

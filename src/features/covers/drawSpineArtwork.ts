@@ -26,7 +26,7 @@ type ShadingStop = [position: number, brightness: number];
 const THREAD_WIDTH = 2;
 /** Rows that repeat within deflate's window make the PNG several times smaller. */
 const WEFT_PERIOD = 22;
-const THREAD_CONTRAST = 0.085;
+const THREAD_CONTRAST = 0.06;
 const FOIL_LINE_WIDTH = 2.5;
 const LEAF_SIZE = 40;
 

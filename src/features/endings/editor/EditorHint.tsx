@@ -12,7 +12,7 @@ import { getSaveRequirement, isOverLengthLimit } from './saveRules';
 const FEELING_LIMIT_MESSAGE = 'Five feelings at most. Remove one to choose another';
 
 /** Says why Save, or a sixth feeling, is disabled, and otherwise shows `fallbackText`. */
-export function EditorHint({ fallbackText }: { fallbackText?: string }): ReactElement {
+export function EditorHint({ fallbackText }: { fallbackText: string }): ReactElement {
   const saveRequirement = useEditorState(({ draft }) => getSaveRequirement(draft));
   const isTooLong = useEditorState(({ draft }) => isOverLengthLimit(draft));
   const isAtFeelingLimit = useEditorState(

@@ -15,7 +15,7 @@ import { FeelingChips, type FeelingChipsProps } from './FeelingChips';
 export function FeelingPicker(props: FeelingChipsProps): ReactElement {
   const selectedCount = useEditorState(({ draft }) => draft.feelingIds.length);
   return (
-    <Stack gap="sm">
+    <Stack gap="xs">
       <View style={layout.spread}>
         <AppText role="heading" variant="caption" color="textSecondary">
           How did it leave you?
@@ -24,10 +24,10 @@ export function FeelingPicker(props: FeelingChipsProps): ReactElement {
           {selectedCount} of {MAX_FEELING_COUNT}
         </AppText>
       </View>
+      <EditorHint fallbackText="Your first choice marks the book's spine" />
       <View style={styles.chips}>
         <FeelingChips {...props} />
       </View>
-      <EditorHint />
     </Stack>
   );
 }
