@@ -11,7 +11,6 @@ const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   // Disables Bonjour and DHCP discovery.
   EXPO_UNSTABLE_HEADLESS: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_PUBLIC_FOLDER: 'dev/public',
 };
 
