@@ -1,8 +1,19 @@
+import type { Preview } from '../support/preview';
 import { signInAs } from './account';
 import { SAMPLE_SHELF, type ScreenStates, suspendTimers } from './screenState';
 
 const PREMIUM_ROW = /^Premium,/;
 const OPEN_EXPORT = [signInAs('active'), PREMIUM_ROW, 'Export Book of Endings'];
+
+/** Drops the timer that typesetting waits on, once at least 100 pages are complete. */
+function pauseExportMidway({ page }: Preview) {
+  return page.evaluate(() => {
+    const setRealTimeout = window.setTimeout;
+    window.resumeTimers = () => void (window.setTimeout = setRealTimeout);
+    window.setTimeout = (handler, delayMs) =>
+      /\d{3} of 2,001/.test(document.body.textContent) ? 0 : setRealTimeout(handler, delayMs);
+  });
+}
 
 export const PREMIUM_STATES: ScreenStates = {
   'premium-loading': {
@@ -57,13 +68,8 @@ export const PREMIUM_STATES: ScreenStates = {
   'export-preview': { options: SAMPLE_SHELF, steps: OPEN_EXPORT, text: '32 pages' },
   'export-progress': {
     options: { sampleSize: 2000 },
-    steps: [
-      ...OPEN_EXPORT,
-      'Generate PDF',
-      (preview) => preview.waitForText(/\d{3} of 2,001/),
-      suspendTimers(0),
-    ],
-    text: 'Typesetting',
+    steps: [...OPEN_EXPORT, pauseExportMidway, 'Generate PDF'],
+    text: /\d{3} of 2,001/,
   },
   'export-done': {
     options: SAMPLE_SHELF,

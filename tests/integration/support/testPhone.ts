@@ -85,7 +85,6 @@ export async function createTestPhone(options: TestPhoneOptions = {}) {
     conditions,
     sharedFiles,
     keyboardVisibility,
-    readDatabaseFile: () => connection.exportFile(),
     readDrafts: () => listDrafts(connection),
     readJournal: () => exportJournal(createDatabase(connection)),
     /** Keeps only what is in the file now, as when the process is killed. */
