@@ -14,7 +14,7 @@ interface ControlPanelProps {
 
 export function ControlPanel({ conditions, fakes }: ControlPanelProps): ReactElement {
   const values: Record<string, string> = useStore(conditions);
-  const lastSystemCall = useStore(fakes.systemCalls).at(-1);
+  const lastSystemCall = useStore(fakes.systemCalls).at(-1)?.split('(')[0];
 
   return (
     <>

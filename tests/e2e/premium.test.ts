@@ -37,5 +37,5 @@ test('restores the subscription in a fresh profile', async ({ preview, browser }
   await newPhone.pressButtons('Settings', /^Premium,/, 'Restore purchases');
   await signInByCode(newPhone, email);
 
-  await expect(newPhone.page.getByText('Premium is yours')).toBeVisible();
+  await expect(newPhone.page.getByRole('heading', { name: 'Premium is yours' })).toBeVisible();
 });
