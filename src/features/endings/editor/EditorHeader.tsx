@@ -12,13 +12,13 @@ import { spacing } from '@/theme/metrics';
 
 import { useEditorState, useEditorStore } from './editorStore';
 import { LengthCounter } from './LengthCounter';
-import { getSaveRequirement } from './saveRules';
 import { useSaveEnding } from './useSaveEnding';
 
 /** The Save button and its outcomes: the duplicate warning and the storage errors. */
 export function EditorHeader(): ReactElement {
-  const { save, retry, hasFailed, duplicateDate, duplicateSheet } = useSaveEnding(useEditorStore());
-  const saveRequirement = useEditorState(({ draft }) => getSaveRequirement(draft));
+  const { requestSave, retrySave, hasFailed, duplicateDate, duplicateSheet } =
+    useSaveEnding(useEditorStore());
+  const saveRequirement = useEditorState(({ validation }) => validation.saveRequirement);
   const hasAutosaveFailed = useEditorState((state) => state.hasAutosaveFailed);
 
   return (
@@ -29,7 +29,7 @@ export function EditorHeader(): ReactElement {
           label="Save"
           isDisabled={saveRequirement !== null}
           accessibilityHint={saveRequirement ?? undefined}
-          onPress={save}
+          onPress={requestSave}
         />
       </HeaderBar>
       <LengthCounter />
@@ -39,7 +39,7 @@ export function EditorHeader(): ReactElement {
             <Notice
               title="Couldn't save this ending"
               message="Your words are still here. Check that your phone has free space."
-              action={{ label: 'Retry', onPress: retry }}
+              action={{ label: 'Retry', onPress: retrySave }}
             />
           ) : (
             <Notice
@@ -56,7 +56,7 @@ export function EditorHeader(): ReactElement {
             confirmLabel="Save anyway"
             confirmVariant="primary"
             cancelLabel="Keep writing"
-            onConfirm={() => duplicateSheet.close(() => save({ isDuplicateAllowed: true }))}
+            onConfirm={() => duplicateSheet.close(() => requestSave({ isDuplicateAllowed: true }))}
             onCancel={duplicateSheet.close}
           />
         </Sheet>

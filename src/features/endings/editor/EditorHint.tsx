@@ -7,14 +7,13 @@ import { MAX_FEELING_COUNT } from '@/domain/ending';
 import { typography } from '@/theme/typography';
 
 import { useEditorState } from './editorStore';
-import { getSaveRequirement, isOverLengthLimit } from './saveRules';
 
 const FEELING_LIMIT_MESSAGE = 'Five feelings at most. Remove one to choose another';
 
 /** Says why Save, or a sixth feeling, is disabled, and otherwise shows `fallbackText`. */
 export function EditorHint({ fallbackText }: { fallbackText: string }): ReactElement {
-  const saveRequirement = useEditorState(({ draft }) => getSaveRequirement(draft));
-  const isTooLong = useEditorState(({ draft }) => isOverLengthLimit(draft));
+  const saveRequirement = useEditorState(({ validation }) => validation.saveRequirement);
+  const isTooLong = useEditorState(({ validation }) => validation.isOverLengthLimit);
   const isAtFeelingLimit = useEditorState(
     ({ draft }) => draft.feelingIds.length >= MAX_FEELING_COUNT,
   );

@@ -6,12 +6,11 @@ import { MAX_CLOSING_LINE_LENGTH } from '@/domain/ending';
 import { spacing } from '@/theme/metrics';
 
 import { useEditorState } from './editorStore';
-import { getClosingLineLength } from './saveRules';
 
 const MIN_COUNTED_LENGTH = 1800;
 
 export function LengthCounter(): ReactElement | null {
-  const length = useEditorState(({ draft }) => getClosingLineLength(draft));
+  const length = useEditorState(({ validation }) => validation.closingLineLength);
   if (length < MIN_COUNTED_LENGTH) return null;
   return (
     <AppText

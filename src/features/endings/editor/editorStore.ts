@@ -4,8 +4,12 @@ import { shallow } from 'zustand/shallow';
 import { type Draft, MAX_FEELING_COUNT } from '@/domain/ending';
 import { createRequiredContext } from '@/lib/requiredContext';
 
+import { type DraftValidation, validateDraft } from './draftValidation';
+
 export interface EditorState {
   draft: Draft;
+  /** Computed once per change by `updateDraft`, because every selector runs on each keystroke. */
+  validation: DraftValidation;
   /** The content that counts as unchanged: the saved ending, or an empty draft. */
   baseline: Draft;
   isNewEnding: boolean;
@@ -24,7 +28,8 @@ export function useEditorState<Value>(selector: (state: EditorState) => Value): 
 }
 
 export function updateDraft(store: EditorStore, changes: Partial<Omit<Draft, 'id'>>): void {
-  store.setState(({ draft }) => ({ draft: { ...draft, ...changes } }));
+  const draft = { ...store.getState().draft, ...changes };
+  store.setState({ draft, validation: validateDraft(draft) });
 }
 
 export function hasUnsavedChanges({ draft, baseline, status }: EditorState): boolean {

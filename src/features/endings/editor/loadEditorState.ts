@@ -7,6 +7,7 @@ import { selectFeelings } from '@/domain/feeling';
 import { getToday } from '@/lib/dates';
 import type { RootParamList } from '@/navigation/types';
 
+import { validateDraft } from './draftValidation';
 import type { EditorState } from './editorStore';
 
 /** Starts from the stored draft, else the saved ending, else the book and the recognized text. */
@@ -22,17 +23,19 @@ export async function loadEditorState(
   const baseline: Draft = savedEnding
     ? draftSchema.parse(savedEnding)
     : { id: endingId, book, closingLine: '', feelingIds: [], finishedOn: getToday() };
-  const draft = storedDraft ?? {
+  const content = storedDraft ?? {
     ...baseline,
     closingLine: pageText?.lastLines ?? baseline.closingLine,
   };
   // A custom feeling may have been deleted since the draft was stored.
-  const feelingIds = selectFeelings(await listFeelings(executor), draft.feelingIds).map(
+  const feelingIds = selectFeelings(await listFeelings(executor), content.feelingIds).map(
     ({ id }) => id,
   );
+  const draft = { ...content, feelingIds };
 
   return {
-    draft: { ...draft, feelingIds },
+    draft,
+    validation: validateDraft(draft),
     baseline,
     isNewEnding: savedEnding === null,
     status: 'editing',

@@ -11,11 +11,11 @@ import type { RootNavigation } from '@/navigation/types';
 import { useServices } from '@/services/servicesContext';
 
 import type { EditorStore } from './editorStore';
-import { findDuplicateDate } from './saveRules';
+import { findDuplicateDate } from './findDuplicateDate';
 
 export interface EndingSaver {
-  save: (options?: { isDuplicateAllowed: boolean }) => void;
-  retry: () => void;
+  requestSave: (options?: { isDuplicateAllowed: boolean }) => void;
+  retrySave: () => void;
   hasFailed: boolean;
   duplicateDate: CalendarDate | null;
   duplicateSheet: SheetController;
@@ -53,7 +53,7 @@ export function useSaveEnding(store: EditorStore): EndingSaver {
     duplicateSheet.open();
   }
 
-  function save({ isDuplicateAllowed } = { isDuplicateAllowed: false }): void {
+  function requestSave({ isDuplicateAllowed } = { isDuplicateAllowed: false }): void {
     if (store.getState().status !== 'editing') return;
     store.setState({ status: 'saving' });
     saveMutation.mutate(isDuplicateAllowed, {
@@ -63,8 +63,8 @@ export function useSaveEnding(store: EditorStore): EndingSaver {
   }
 
   return {
-    save,
-    retry: () => save({ isDuplicateAllowed: saveMutation.variables ?? false }),
+    requestSave,
+    retrySave: () => requestSave({ isDuplicateAllowed: saveMutation.variables ?? false }),
     hasFailed: saveMutation.isError,
     duplicateDate,
     duplicateSheet,
