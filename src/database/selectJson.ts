@@ -4,7 +4,7 @@ import type { SqlExecutor } from './database';
 
 /**
  * Runs a SELECT whose only column, `item`, is a `json_object` with the shape of `Item`.
- * Transferring one JSON string is several times faster than converting each cell of each row.
+ * Transferring one JSON string is faster than converting each cell of each row.
  */
 export async function selectJson<Item>(
   executor: SqlExecutor,

@@ -28,3 +28,7 @@ export function normalizeSearchText(text: string): string {
       .normalize('NFC'),
   );
 }
+
+export function listSearchWords(text: string): string[] {
+  return normalizeSearchText(text).split(' ').filter(Boolean);
+}

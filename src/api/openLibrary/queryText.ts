@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '@/lib/searchText';
 import { collapseWhitespace, normalizeApostrophes, removeInvisibleMarks } from '@/lib/text';
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['.][\p{L}\p{M}\p{N}]+)*/gu;
@@ -19,9 +18,4 @@ function listWords(text: string): string[] {
  */
 export function buildKeywords(text: string): string {
   return listWords(text).join(' ').toLowerCase().replace(LEADING_ARTICLE_PATTERN, '');
-}
-
-/** Lists the words of `text` without case, diacritics or punctuation. */
-export function listComparableWords(text: string): string[] {
-  return normalizeSearchText(text).split(' ').filter(Boolean);
 }

@@ -1,9 +1,10 @@
 import type { LookupResult } from '@/domain/lookupResult';
+import { listSearchWords } from '@/lib/searchText';
 import { countCodePoints } from '@/lib/text';
 import type { TitleQuery } from '@/services/openLibrary';
 
 import type { RequestContext } from './http';
-import { buildKeywords, listComparableWords, normalizeQueryText } from './queryText';
+import { buildKeywords, normalizeQueryText } from './queryText';
 import type { WorkDocument } from './schemas';
 import { searchWorks } from './searchWorks';
 
@@ -11,8 +12,8 @@ const MIN_KEYWORDS_LENGTH = 3;
 
 /** The Jaccard index of the two texts' words, from 0 to 1, ignoring a leading article. */
 function calculateSimilarity(firstText: string, secondText: string): number {
-  const firstWords = new Set(listComparableWords(buildKeywords(firstText)));
-  const secondWords = new Set(listComparableWords(buildKeywords(secondText)));
+  const firstWords = new Set(listSearchWords(buildKeywords(firstText)));
+  const secondWords = new Set(listSearchWords(buildKeywords(secondText)));
   const unionSize = new Set([...firstWords, ...secondWords]).size;
   return (firstWords.size + secondWords.size - unionSize) / Math.max(unionSize, 1);
 }

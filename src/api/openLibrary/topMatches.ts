@@ -1,12 +1,12 @@
 import type { LookupResult } from '@/domain/lookupResult';
+import { listSearchWords } from '@/lib/searchText';
 
-import { listComparableWords } from './queryText';
 import { MAX_MATCH_COUNT } from './searchWorks';
 
 function getIdentityKey({ title, authors }: LookupResult): string {
   // Later authors are often translators. Sorting equates "Austen, Jane" and "Jane Austen".
-  const authorWords = listComparableWords(authors[0] ?? '').sort();
-  return `${listComparableWords(title).join(' ')}/${authorWords.join(' ')}`;
+  const authorWords = listSearchWords(authors[0] ?? '').sort();
+  return `${listSearchWords(title).join(' ')}/${authorWords.join(' ')}`;
 }
 
 /** Open Library lists some books under several work keys, and a work's editions vary in title. */

@@ -1,5 +1,5 @@
 import type { EndingSummary } from '@/domain/ending';
-import { normalizeSearchText } from '@/lib/searchText';
+import { listSearchWords } from '@/lib/searchText';
 
 export interface ShelfFilter {
   feelingId: string | null;
@@ -11,7 +11,7 @@ export function filterEndings(
   endings: EndingSummary[],
   { feelingId, searchText }: ShelfFilter,
 ): EndingSummary[] {
-  const searchWords = normalizeSearchText(searchText).split(' ').filter(Boolean);
+  const searchWords = listSearchWords(searchText);
   let matches =
     feelingId === null
       ? endings
