@@ -1,8 +1,12 @@
 // U+2212 is the minus sign; U+30FC is what a Japanese keyboard enters for a hyphen.
 const SEPARATOR_PATTERN = /[\s.\p{Pd}\p{Cf}\u2212\u30fc]/gu;
 // Captures an ISBN-13 before an optional five-digit add-on, or an ISBN-10.
-const ISBN_PATTERN = /^(?:ISBN(?:1[03])?:?)?(?:(97[89]\d{10})(?:\d{5})?|(\d{9}[\dX]))$/;
+const ISBN_PATTERN = /^(?:ISBN(?:1[03])?:?)?(?:(97[89]\d{9}[\dX])(?:\d{5})?|(\d{9}[\dX]))$/;
 const PRINTED_MUSIC_PREFIX = '9790';
+
+function matchIsbnPattern(text: string): RegExpExecArray | null {
+  return ISBN_PATTERN.exec(text.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase());
+}
 
 function appendIsbn13CheckDigit(twelveDigits: string): string {
   const weightedSum = Array.from(twelveDigits, Number).reduce(
@@ -24,9 +28,13 @@ function isValidIsbn10(isbn: string): boolean {
 
 /** Returns the ISBN-13 of a scanned or typed ISBN, or null when `text` is not a valid ISBN. */
 export function parseIsbn(text: string): string | null {
-  const compactText = text.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase();
-  const [, isbn13, isbn10] = ISBN_PATTERN.exec(compactText) ?? [];
+  const [, isbn13, isbn10] = matchIsbnPattern(text) ?? [];
   if (isbn13 && isValidIsbn13(isbn13)) return isbn13;
   if (isbn10 && isValidIsbn10(isbn10)) return appendIsbn13CheckDigit(`978${isbn10.slice(0, -1)}`);
   return null;
+}
+
+/** True when `text` has the form of an ISBN but is not a valid one. */
+export function isMistypedIsbn(text: string): boolean {
+  return matchIsbnPattern(text) !== null && parseIsbn(text) === null;
 }

@@ -9,17 +9,14 @@ import type { LookupContext, LookupQuery } from '@/domain/lookupQuery';
 import type { LookupResult } from '@/domain/lookupResult';
 import { truncateText } from '@/lib/text';
 
-import { parseIsbn } from './isbn';
+import { isMistypedIsbn, parseIsbn } from './isbn';
 
 const MAX_QUOTED_QUERY_LENGTH = 60;
 
-/** Ten or thirteen digits with separators. No title has this form. */
-const ISBN_FORM = /^(?:isbn:?\s*)?(?:97[89][\s\p{Pd}]*)?(?:\d[\s\p{Pd}]*){9}[\dx]$/iu;
-
-export const typedQuerySchema = bookFieldsSchema.refine(
-  ({ title }) => !ISBN_FORM.test(title) || parseIsbn(title) !== null,
-  { path: ['title'], error: "That ISBN doesn't add up. Check its digits, or type the title" },
-);
+export const typedQuerySchema = bookFieldsSchema.refine(({ title }) => !isMistypedIsbn(title), {
+  path: ['title'],
+  error: "That ISBN doesn't add up. Check its digits, or type the title",
+});
 
 export function createTypedQuery(fields: BookFields): LookupQuery {
   const isbn = parseIsbn(fields.title);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseIsbn } from '@/features/lookup/isbn';
+import { isMistypedIsbn, parseIsbn } from '@/features/lookup/isbn';
 
 const ISBN = '9780141439518';
 
@@ -56,5 +56,21 @@ describe('parseIsbn', () => {
     });
 
     fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('isMistypedIsbn', () => {
+  it.each([
+    '978-0-14-143951-9',
+    '0-14-143951-4',
+    '978014143951X',
+    'ISBN-13: 9780141439519',
+    '９７８０１４１４３９５１９',
+  ])('is true for %s', (text) => {
+    expect(isMistypedIsbn(text)).toBe(true);
+  });
+
+  it.each(['978-0-14-143951-8', '1984', 'Catch-22'])('is false for %s', (text) => {
+    expect(isMistypedIsbn(text)).toBe(false);
   });
 });
